@@ -14,7 +14,7 @@ const transformedPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
