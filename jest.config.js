@@ -3,6 +3,7 @@ const transformedPackages = [
   'react-native',
   '@react-native',
   '@react-navigation',
+  '@dr.pogodin',
   '@gorhom',
   '@shopify/flash-list',
   'immer',
