@@ -1,0 +1,5 @@
+<resources>
+    <color name="accent">#2563EB</color>
+    <color name="launch_background">#2563EB</color>
+    <color name="window_background">#F8FAFC</color>
+</resources>
