@@ -1,0 +1,16 @@
+"""The Alembic environment. It lives in the package so that the wheel can migrate a database."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+
+def build_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", str(Path(__file__).parent).replace("%", "%%"))
+    return config
+
+
+def upgrade_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")

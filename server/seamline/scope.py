@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, true
+
+from seamline.enums import Role
+from seamline.staff.models import User
+
+
+def has_global_scope(user: User) -> bool:
+    return user.role in (Role.MANAGER, Role.ADMIN)
+
+
+def build_scope_condition(
+    user: User, department_id_column: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Match the rows that `user` may see: every department, or only a supervisor's own."""
+    return true() if has_global_scope(user) else department_id_column == user.department_id
