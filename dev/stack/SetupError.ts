@@ -1,0 +1,2 @@
+/** A missing prerequisite. Its message is one line that says how to fix it. */
+export class SetupError extends Error {}

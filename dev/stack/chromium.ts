@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { SetupError } from './SetupError';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, or the first Chromium on PATH. */
+export function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap(directory =>
+        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+      )
+      .find(candidate => existsSync(candidate));
+  if (!executablePath) {
+    throw new SetupError(
+      'Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+}
