@@ -33,6 +33,8 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     celery_broker_url: str
+    # Installations that share a broker need a queue each.
+    celery_queue: str = "seamline"
     jwt_secret: SecretStr
     smtp_host: str
     smtp_port: int = 587

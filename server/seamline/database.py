@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
@@ -72,6 +73,16 @@ def create_sync_engine(database_url: str) -> Engine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+    """Provide sessions from a connection pool that is closed on exit."""
+    engine = create_database_engine(database_url)
+    try:
+        yield create_session_factory(engine)
+    finally:
+        await engine.dispose()
 
 
 async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:

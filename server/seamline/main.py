@@ -7,34 +7,49 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from seamline import health
+from seamline.auth.router import router as auth_router
 from seamline.body_limit import BodyLimitMiddleware
 from seamline.config import Settings
-from seamline.database import create_database_engine, create_session_factory
+from seamline.database import open_session_factory
 from seamline.error_handlers import register_error_handlers
 from seamline.errors import describe_errors
 from seamline.forms.router import router as forms_router
 from seamline.jobs.router import router as jobs_router
+from seamline.labels.router import router as labels_router
+from seamline.notifications.router import router as notifications_router
+from seamline.openapi import SeamlineApi
 from seamline.orders.router import router as orders_router
 from seamline.products.router import router as products_router
+from seamline.realtime.hub import run_realtime
+from seamline.realtime.router import router as realtime_router
+from seamline.reports.router import router as reports_router
+from seamline.staff.router import router as staff_router
+from seamline.worker_api.router import router as worker_router
 
 ROUTERS = (
     health.router,
+    auth_router,
     products_router,
     orders_router,
     jobs_router,
     forms_router,
+    staff_router,
+    notifications_router,
+    realtime_router,
+    worker_router,
+    labels_router,
+    reports_router,
 )
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    engine = create_database_engine(settings.database_url)
-    app.state.session_factory = create_session_factory(engine)
-    try:
+    async with (
+        open_session_factory(settings.database_url) as app.state.session_factory,
+        run_realtime(settings) as app.state.hub,
+    ):
         yield
-    finally:
-        await engine.dispose()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -49,7 +64,7 @@ def build_openapi_schema() -> dict[str, Any]:
 
 
 def _build_api() -> FastAPI:
-    app = FastAPI(
+    app = SeamlineApi(
         title="Seamline",
         version=version("seamline"),
         lifespan=run_lifespan,

@@ -15,3 +15,8 @@ def build_scope_condition(
 ) -> ColumnElement[bool]:
     """Match the rows that `user` may see: every department, or only a supervisor's own."""
     return true() if has_global_scope(user) else department_id_column == user.department_id
+
+
+def covers_department(user: User, department_id: UUID) -> bool:
+    """Apply the rule of `build_scope_condition` to a record that is already loaded."""
+    return has_global_scope(user) or user.department_id == department_id
