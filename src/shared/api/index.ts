@@ -1,0 +1,4 @@
+export * from './ApiError';
+export * from './createApiClient';
+export * from './generated';
+export * from './ServerSocket';

@@ -1,0 +1,13 @@
+/** Returns the calendar date, as `YYYY-MM-DD`, that `instant` has in `timeZone` (default: the phone's). */
+export function getWorkshopDate(instant: Date, timeZone?: string): string {
+  // The locale is fixed because only its month/day/year order is used.
+  const [month, day, year] = instant
+    .toLocaleDateString('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    })
+    .split('/');
+  return `${year}-${month}-${day}`;
+}

@@ -1,0 +1,53 @@
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { ProductStatusFilter } from '../api';
+import type { ProductFilters } from '../domain';
+
+/** Routes carry IDs, never records. */
+export type RouteParameters = {
+  Dashboard: undefined;
+  JobList:
+    | (ProductFilters & {
+        /** `all` spans every status; the default is `open`. */
+        status?: ProductStatusFilter | 'all';
+        focusSearch?: boolean;
+        /** Opens in selection mode, for example to move all of a tailor's jobs. */
+        startSelecting?: boolean;
+      })
+    | undefined;
+  Scan: undefined;
+  ProductDetail: { productId: string };
+  /** Edits `productId`, or creates products, optionally with `newProductId` or `orderId` filled in. */
+  ProductForm:
+    { productId?: string; newProductId?: string; orderId?: string } | undefined;
+  /** Shows `formId`, by default the product's form that awaits review. */
+  Review: { productId: string; formId?: string };
+  /** Opens the waiting forms that match the filters, one after another. */
+  BatchReview: ProductFilters;
+  Notifications: undefined;
+  OrderList: undefined;
+  OrderDetail: { orderId: string };
+  OrderForm: { orderId?: string } | undefined;
+  Reports: undefined;
+  Staff: { tab?: 'employees' | 'teams' | 'departments' | 'users' } | undefined;
+  DepartmentForm: { departmentId?: string } | undefined;
+  EmployeeForm: { employeeId?: string } | undefined;
+  TeamForm: { teamId?: string } | undefined;
+  UserForm: { userId?: string } | undefined;
+  Settings: undefined;
+};
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParameters> {
+  return useNavigation();
+}
+
+export function useRouteParameters<
+  Name extends keyof RouteParameters,
+>(): RouteParameters[Name] {
+  return useRoute<RouteProp<RouteParameters, Name>>()
+    .params as RouteParameters[Name];
+}

@@ -1,0 +1,2 @@
+export * from './SessionContext';
+export * from './types';

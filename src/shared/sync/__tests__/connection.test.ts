@@ -1,0 +1,129 @@
+import { waitUntil } from '../../../../dev/stack/waitUntil';
+import { SyncTestContext } from '../../../../dev/testing/SyncTestContext';
+import { findProduct } from '../findProduct';
+
+let context: SyncTestContext;
+
+beforeEach(async () => {
+  context = await SyncTestContext.start();
+});
+
+afterEach(() => context.stop());
+
+test("another client's change arrives on the socket", async () => {
+  const { id } = context.addProductInProgress();
+  const phone = await context.startPhone();
+
+  context.workshop.actElsewhere(id, { type: 'pause' });
+  await waitUntil('the update', () => phone.getShownRow(id).rowVersion === 2);
+
+  expect(phone.getShownRow(id).job.status).toBe('paused');
+});
+
+test('a form submitted while the server restarts shows once', async () => {
+  const { id } = context.addProductInProgress();
+  const phone = await context.startPhone();
+  context.server.dropConnections();
+  const form = context.workshop.submitForm(id);
+
+  await waitUntil(
+    'the catch-up',
+    () => phone.getShownRow(id).job.pendingFormId,
+  );
+  await phone.waitUntilLive();
+  phone.push.emitJobCompleted(context.workshop.notifications[0]);
+
+  const notifications = phone.workspace.cache.queryClient.getQueryData([
+    'notifications',
+  ]);
+  expect(notifications).toMatchObject([{ formId: form.id }]);
+});
+
+test('an update that arrives during a catch-up outlasts the older snapshot', async () => {
+  const { id } = context.addProductInProgress();
+  const phone = await context.startPhone();
+  const snapshot = { rows: [context.workshop.getRow(id)], timeZone: 'UTC' };
+  context.server.setRoute('GET /working-set', async () => {
+    context.workshop.actElsewhere(id, { type: 'pause' });
+    await waitUntil('the update', () => phone.getShownRow(id).rowVersion === 2);
+    return snapshot;
+  });
+
+  phone.workspace.connection.reconnect();
+  await phone.waitUntilLive();
+
+  expect(phone.getShownRow(id).job.status).toBe('paused');
+});
+
+test('the socket closes in the background and catches up in the foreground', async () => {
+  const { id } = context.addProductInProgress();
+  const phone = await context.startPhone();
+  phone.appState.set(false);
+  await waitUntil(
+    'the socket to close',
+    () => context.server.socketCount === 0,
+  );
+  context.workshop.actElsewhere(id, { type: 'pause' });
+
+  phone.appState.set(true);
+  await phone.waitUntilLive();
+
+  expect(phone.getShownRow(id).job.status).toBe('paused');
+});
+
+test('a network link that cannot reach the server counts as offline', async () => {
+  const phone = await context.startPhone();
+  const { connection } = phone.workspace;
+
+  context.server.stop();
+  await waitUntil('offline', () => !connection.getState().isOnline);
+
+  expect(connection.getState().isLive).toBe(false);
+});
+
+test('a failed push registration blocks nothing', async () => {
+  const { id } = context.addProductInProgress();
+  const phone = await context.startPhone();
+  phone.push.failsRegistration = true;
+  await phone.restart();
+  await phone.waitUntilLive();
+
+  await phone.act(id, { type: 'pause' });
+  await phone.waitUntilQueueIsEmpty();
+
+  expect(context.listWrittenActions()).toEqual(['pause']);
+});
+
+test('forms and photos that await review are fetched ahead', async () => {
+  const { id } = context.addProductInProgress();
+  const phone = await context.startPhone();
+
+  const form = context.workshop.submitForm(id, { photoKeys: ['front'] });
+  await waitUntil('both photo sizes', () => phone.files.filesByPath.size === 2);
+
+  expect(
+    phone.workspace.cache.queryClient.getQueryData(['form', form.id]).form,
+  ).toEqual(form);
+});
+
+test.each([
+  ['an unknown ID is not found', true, 'notFound'],
+  ['an unknown ID is not available offline', false, 'unavailableOffline'],
+])('%s', async (_name, isOnline, outcome) => {
+  const phone = await context.startPhone();
+  phone.connectivity.set(isOnline);
+
+  expect(await findProduct(phone.workspace, 'XX-1')).toMatchObject({ outcome });
+});
+
+test('a product that the phone never showed is found offline, however it is typed', async () => {
+  const row = context.addUnassignedProduct();
+  const phone = await context.startOfflinePhone();
+
+  const lookup = await findProduct(
+    phone.workspace,
+    ' ' + row.id.toLowerCase() + '\n',
+  );
+
+  expect(lookup).toMatchObject({ outcome: 'found', row });
+});

@@ -1,0 +1,68 @@
+import { queryOptions, skipToken } from '@tanstack/react-query';
+import {
+  getForm,
+  getProduct,
+  getStaff,
+  listNotifications,
+  type ApiClient,
+  type WorkingSet,
+} from '../../api';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** `pinned` is never evicted; `transient` is never stored; the default is evicted by age. */
+      retention?: 'pinned' | 'transient';
+      /** Refetches the query, while it is shown, when any product changes. */
+      dependsOnProducts?: boolean;
+    };
+  }
+}
+
+export interface CachedWorkingSet extends WorkingSet {
+  /** When the phone last knew the rows to be current. */
+  syncedAtMs: number;
+}
+
+/** `WorkingSetCache` fetches and writes this query. */
+export const workingSetQuery = queryOptions<CachedWorkingSet>({
+  queryKey: ['workingSet'],
+  queryFn: skipToken,
+  meta: { retention: 'pinned' },
+  // Rows keep their identity by `rowVersion`; a deep comparison would repeat that work.
+  structuralSharing: false,
+});
+
+export const STAFF_QUERY_KEY = ['staff'] as const;
+
+export function getStaffQuery(client: ApiClient) {
+  return queryOptions({
+    queryKey: STAFF_QUERY_KEY,
+    queryFn: async () => (await getStaff({ client })).data,
+    meta: { retention: 'pinned' },
+    staleTime: Infinity,
+  });
+}
+
+export function getNotificationsQuery(client: ApiClient) {
+  return queryOptions({
+    queryKey: ['notifications'],
+    queryFn: async () => (await listNotifications({ client })).data,
+    meta: { retention: 'pinned' },
+    staleTime: Infinity,
+  });
+}
+
+export function getProductQuery(client: ApiClient, id: string) {
+  return queryOptions({
+    queryKey: ['product', id],
+    queryFn: async () => (await getProduct({ client, query: { id } })).data,
+  });
+}
+
+export function getFormQuery(client: ApiClient, formId: string) {
+  return queryOptions({
+    queryKey: ['form', formId],
+    queryFn: async () => (await getForm({ client, path: { formId } })).data,
+  });
+}

@@ -1,0 +1,18 @@
+export * from './cache/queries';
+export { EXPORT_DIRECTORY } from './cache/ServerFiles';
+export * from './findProduct';
+export * from './hooks/useConnection';
+export * from './hooks/useIdempotencyHeaders';
+export * from './hooks/useJobActions';
+export * from './hooks/usePhotoUri';
+export * from './hooks/useProduct';
+export * from './hooks/useProducts';
+export * from './hooks/useQueue';
+export * from './hooks/useStaff';
+export * from './hooks/useToday';
+export * from './hooks/useWorkingSetStatus';
+export * from './hooks/useWorkspace';
+export * from './openWorkspace';
+export type { ChangeRequest } from './queue/ChangeQueue';
+export * from './queue/types';
+export * from './SessionManager';
