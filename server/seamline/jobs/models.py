@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from seamline.clock import get_current_time
@@ -43,6 +44,9 @@ class Job(Base):
     completed_at: Mapped[datetime | None]
     approved_at: Mapped[datetime | None]
     rework_count: Mapped[int] = mapped_column(default=0)
+    # The assignee, or the team's active members, when the latest form was submitted. It is on
+    # the job so that reports read one table; joining it from the forms takes four times as long.
+    credited_employee_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     version: Mapped[int] = mapped_column(default=1)
     # The `version` that the last status move produced.

@@ -267,6 +267,7 @@ def upgrade() -> None:
         sa.Column("completed_at", TIMESTAMP, nullable=True),
         sa.Column("approved_at", TIMESTAMP, nullable=True),
         sa.Column("rework_count", sa.Integer(), nullable=False),
+        sa.Column("credited_employee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("updated_at", TIMESTAMP, nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("status_version", sa.Integer(), nullable=False),
