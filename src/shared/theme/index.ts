@@ -1,0 +1,11 @@
+export type { BadgeTone, ColorName, Colors } from './colors';
+export { createStyles } from './createStyles';
+export { darkTheme, lightTheme, useTheme, type Theme } from './theme';
+export {
+  fontWeights,
+  MIN_TOUCH_SIZE,
+  MOTION_DURATION_MS,
+  type Spacing,
+  type TextVariant,
+} from './tokens';
+export { avatarTones, textToneColors, type TextTone } from './tones';
