@@ -5,6 +5,7 @@ export {
   fontWeights,
   MIN_TOUCH_SIZE,
   MOTION_DURATION_MS,
+  SCRIM_OPACITY,
   type Spacing,
   type TextVariant,
 } from './tokens';

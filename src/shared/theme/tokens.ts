@@ -22,6 +22,8 @@ export const MIN_TOUCH_SIZE = 48;
 
 export const MOTION_DURATION_MS = 200;
 
+export const SCRIM_OPACITY = 0.6;
+
 export const fontWeights = {
   regular: '400',
   medium: '600',

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import type { TextTone } from '../../theme';
+import Icon, { type IconName } from '../base/Icon';
+import Row from '../base/Row';
+import Text from '../base/Text';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  tone?: TextTone;
+  variant?: 'bodySmall' | 'label' | 'caption';
+  numberOfLines?: number;
+}
+
+export default function IconLabel({
+  icon,
+  label,
+  tone = 'secondary',
+  variant = 'bodySmall',
+  numberOfLines,
+}: Props) {
+  return (
+    <Row style={styles.row}>
+      <Icon name={icon} size={variant === 'caption' ? 14 : 16} tone={tone} />
+      <Text variant={variant} tone={tone} numberOfLines={numberOfLines}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexShrink: 1, gap: 6 } });

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import Column from '../base/Column';
+import Row from '../base/Row';
+import Text from '../base/Text';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  /** Shown after the title, such as a badge. */
+  titleAccessory?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+/** The cells that list rows, selectable rows and switch rows share. */
+export default function RowContent({
+  title,
+  subtitle,
+  titleAccessory,
+  leading,
+  trailing,
+  isDestructive,
+}: RowContentProps) {
+  return (
+    <>
+      {leading}
+      <Column isFlexible>
+        <Row gap="xs" isWrapping>
+          <Text
+            weight="medium"
+            tone={isDestructive ? 'danger' : 'default'}
+            numberOfLines={3}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </Row>
+        {subtitle ? (
+          <Text variant="bodySmall" tone="muted" numberOfLines={4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+    </>
+  );
+}

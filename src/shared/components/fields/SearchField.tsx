@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import Icon from '../base/Icon';
+import IconButton from '../controls/IconButton';
+import InputBox, { type InputBoxProps } from './InputBox';
+
+interface Props extends Omit<
+  InputBoxProps,
+  'leading' | 'trailing' | 'isInvalid'
+> {
+  onChangeText(text: string): void;
+}
+
+export default function SearchField(props: Props) {
+  const { t } = useTranslation();
+  return (
+    <InputBox
+      role="searchbox"
+      placeholder={props.label}
+      returnKeyType="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+      leading={<Icon name="magnify" tone="muted" />}
+      trailing={
+        props.value ? (
+          <IconButton
+            icon="close"
+            label={t('actions.clearSearch')}
+            onPress={() => props.onChangeText('')}
+          />
+        ) : null
+      }
+    />
+  );
+}

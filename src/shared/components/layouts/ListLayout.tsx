@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { createStyles, useTheme } from '../../theme';
+import Column from '../base/Column';
+import Banner from '../feedback/Banner';
+import EmptyState, { type EmptyStateProps } from '../feedback/EmptyState';
+import ErrorState from '../feedback/ErrorState';
+import Skeleton from '../feedback/Skeleton';
+import ScreenLayout, { type ScreenLayoutProps } from './ScreenLayout';
+import { useScrollProps } from './useScrollProps';
+
+// FlashList's default anchors the first visible row, which hides rows that a filter adds above it.
+const scrollAnchoring = { disabled: true };
+
+interface Props<Item> extends Omit<ScreenLayoutProps, 'isScrollable'> {
+  items: readonly Item[];
+  getKey(item: Item): string;
+  /** Separates the recycling pools of different row kinds, such as section titles. */
+  getItemType?(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  /** Scrolls with the list. */
+  listHeader?: ReactNode;
+  empty: EmptyStateProps;
+  onEndReached?(): void;
+  isLoadingMore?: boolean;
+  /** Sheets that belong to the screen. */
+  children?: ReactNode;
+}
+
+/** `isLoading` and `error` replace only an empty list; with rows, the error follows the last row. */
+export default function ListLayout<Item>({
+  items,
+  getKey,
+  getItemType,
+  renderItem,
+  listHeader,
+  empty,
+  onEndReached,
+  isLoadingMore,
+  isLoading,
+  error,
+  onRefresh,
+  children,
+  ...layoutProps
+}: Props<Item>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const scrollProps = useScrollProps(Boolean(layoutProps.footer), onRefresh);
+
+  function renderPlaceholder(): ReactElement {
+    if (isLoading) {
+      return <Skeleton />;
+    }
+    return error ? <ErrorState {...error} /> : <EmptyState {...empty} />;
+  }
+
+  function renderListEnd(): ReactElement | null {
+    if (isLoadingMore) {
+      return (
+        <ActivityIndicator aria-label={t('loading')} color={colors.link} />
+      );
+    }
+    if (!error || items.length === 0) {
+      return null;
+    }
+    return (
+      <Banner
+        tone="error"
+        message={error.message}
+        action={
+          error.onRetry && { label: t('actions.retry'), onPress: error.onRetry }
+        }
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout {...layoutProps} isScrollable={false}>
+      <FlashList
+        {...scrollProps}
+        data={items}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={
+          listHeader ? (
+            <Column gap="md" style={styles.cell}>
+              {listHeader}
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderListEnd()}
+        maintainVisibleContentPosition={scrollAnchoring}
+        keyboardDismissMode="on-drag"
+        onEndReached={onEndReached}
+      />
+      {children}
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  cell: { paddingBottom: spacing.md },
+}));

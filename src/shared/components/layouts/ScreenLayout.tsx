@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { createStyles } from '../../theme';
+import ErrorState, { type ErrorStateProps } from '../feedback/ErrorState';
+import Skeleton from '../feedback/Skeleton';
+import Footer from './Footer';
+import GradientHeader, { type HeaderProps } from './GradientHeader';
+import HeaderCard from './HeaderCard';
+import Screen from './Screen';
+import ScreenBanner from './ScreenBanner';
+import { useScrollProps } from './useScrollProps';
+
+/** Below this window height, divided by the font scale, the header card scrolls with the body. */
+const MIN_HEIGHT_FOR_PINNED_CARD = 620;
+
+export interface ScreenLayoutProps extends HeaderProps {
+  /** Pinned below the header. */
+  toolbar?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Replaces the body with a skeleton. */
+  isLoading?: boolean;
+  /** Replaces the body with an error state. */
+  error?: ErrorStateProps | null;
+  /** Enables pull to refresh. The spinner stays until the result settles. */
+  onRefresh?(): unknown;
+  /** When false, `children` fill the body without margins or scrolling. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+export default function ScreenLayout({
+  toolbar,
+  footer,
+  isLoading,
+  error,
+  onRefresh,
+  isScrollable = true,
+  headerCard,
+  children,
+  ...headerProps
+}: ScreenLayoutProps) {
+  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const scrollProps = useScrollProps(Boolean(footer), onRefresh);
+  const placeholder = isLoading ? (
+    <Skeleton />
+  ) : (
+    error && <ErrorState {...error} />
+  );
+  const isCardPinned =
+    !isScrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNED_CARD;
+
+  return (
+    <Screen>
+      <GradientHeader
+        {...headerProps}
+        headerCard={isCardPinned && headerCard}
+      />
+      <ScreenBanner />
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {isScrollable || placeholder ? (
+        <ScrollView
+          {...scrollProps}
+          contentContainerStyle={[
+            scrollProps.contentContainerStyle,
+            styles.content,
+          ]}
+        >
+          {!isCardPinned && headerCard ? (
+            <HeaderCard>{headerCard}</HeaderCard>
+          ) : null}
+          {placeholder || children}
+        </ScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer ? <Footer>{footer}</Footer> : null}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  toolbar: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  content: { flexGrow: 1, gap: spacing.md },
+  body: { flex: 1 },
+}));

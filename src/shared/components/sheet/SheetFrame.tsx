@@ -1,0 +1,228 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import {
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, MOTION_DURATION_MS, SCRIM_OPACITY } from '../../theme';
+import Column from '../base/Column';
+import Row from '../base/Row';
+import Text from '../base/Text';
+import IconButton from '../controls/IconButton';
+import Footer from '../layouts/Footer';
+import { IsInSheetContext } from './SheetContext';
+import { useSheetLifecycle } from './useSheetLifecycle';
+
+const HANDLE_HEIGHT = 20;
+const TOP_MARGIN = 16;
+const MAX_LIST_HEIGHT = 680;
+const animationConfigs = { duration: MOTION_DURATION_MS };
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. It must make `isOpen` false. */
+  onClose(): void;
+  title: string;
+  subtitle?: string;
+  /** Pinned below the title. */
+  toolbar?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** While true, dismissing the sheet asks first. */
+  hasUnsavedChanges?: boolean;
+}
+
+interface Props extends Omit<SheetProps, 'isOpen'> {
+  /** The height of the scrollable content. Without it the sheet has a fixed, tall height. */
+  contentHeight?: number;
+  children: ReactNode;
+}
+
+/** A sheet that is presented while it is mounted. */
+export default function SheetFrame({
+  onClose,
+  title,
+  subtitle,
+  toolbar,
+  footer,
+  hasUnsavedChanges = false,
+  contentHeight,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  // The content renders in a portal, outside the screen that provides these contexts.
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const { modalRef, requestClose, handleDismiss } = useSheetLifecycle(
+    onClose,
+    hasUnsavedChanges,
+  );
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // The library's dynamic sizing measures only the scrollable, not a pinned header and footer.
+  const topInset = insets.top + TOP_MARGIN;
+  const preferredHeight =
+    contentHeight === undefined
+      ? MAX_LIST_HEIGHT
+      : HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight;
+  const height = Math.ceil(Math.min(preferredHeight, window.height - topInset));
+  const snapPoints = useMemo(() => [height], [height]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={SCRIM_OPACITY}
+        pressBehavior="none"
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={[props.style, styles.backdrop]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={requestClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </BottomSheetBackdrop>
+    ),
+    [requestClose, styles],
+  );
+  const renderHandle = useCallback(
+    () => (
+      <View style={styles.handle}>
+        <View style={styles.handleIndicator} />
+      </View>
+    ),
+    [styles],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      snapPoints={snapPoints}
+      topInset={topInset}
+      enableDynamicSizing={false}
+      enablePanDownToClose={!hasUnsavedChanges}
+      keyboardBlurBehavior="restore"
+      animationConfigs={animationConfigs}
+      backdropComponent={renderBackdrop}
+      handleComponent={renderHandle}
+      backgroundComponent={null}
+      style={styles.sheet}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      onDismiss={handleDismiss}
+    >
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <IsInSheetContext value>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              onAccessibilityEscape={requestClose}
+              style={styles.dialog}
+            >
+              <View
+                style={styles.header}
+                onLayout={event =>
+                  setHeaderHeight(event.nativeEvent.layout.height)
+                }
+              >
+                <Row>
+                  <Column isFlexible>
+                    <Text
+                      role="heading"
+                      variant="title"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={1.4}
+                    >
+                      {title}
+                    </Text>
+                    {subtitle ? (
+                      <Text
+                        variant="bodySmall"
+                        tone="muted"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={1.4}
+                      >
+                        {subtitle}
+                      </Text>
+                    ) : null}
+                  </Column>
+                  <IconButton
+                    icon="close"
+                    label={t('actions.close')}
+                    onPress={requestClose}
+                  />
+                </Row>
+                {toolbar}
+              </View>
+              {children}
+              <View
+                onLayout={event =>
+                  setFooterHeight(event.nativeEvent.layout.height)
+                }
+              >
+                {footer ? (
+                  <Footer hasDivider={false}>{footer}</Footer>
+                ) : (
+                  <View style={{ height: insets.bottom }} />
+                )}
+              </View>
+            </View>
+          </IsInSheetContext>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radius }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  handleIndicator: {
+    width: 40,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  dialog: { flex: 1 },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+}));
