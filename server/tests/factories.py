@@ -6,10 +6,11 @@ from uuid import uuid4
 from seamline.auth.models import UserSession
 from seamline.auth.tokens import Audience, TokenClaims, encode_token
 from seamline.clock import get_current_time, get_workshop_date
-from seamline.enums import JobStatus, Role
-from seamline.forms.models import TailoringForm
+from seamline.enums import JobStatus, PhotoSize, Role
+from seamline.forms.models import Photo, TailoringForm
 from seamline.jobs.models import Job
 from seamline.orders.models import Order
+from seamline.photos.storage import create_photo_key, get_photo_path
 from seamline.products.models import Product
 from seamline.staff.models import Department, Employee, Team, TeamMember, User
 from seamline.worker_api.models import WorkerSession
@@ -121,6 +122,15 @@ class Factory:
             "submitted_by_id": job.employee_id or self.create_employee().id,
         }
         return self.save(TailoringForm(job_id=job.id, **defaults | values))
+
+    def create_photo(self, form_id):
+        """Create a photo whose files hold the name of their size."""
+        key = create_photo_key()
+        for size in PhotoSize:
+            path = get_photo_path(self.settings.photo_directory, key, size)
+            path.parent.mkdir(exist_ok=True)
+            path.write_text(size)
+        return self.save(Photo(key=key, form_id=form_id, position=next(self.numbers)))
 
     def create_token(self, actor):
         """Create a session for a user or an employee, and return its token."""
