@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.enums import JobStatus
-from seamline.forms.models import FormCredit, Photo, TailoringForm
+from seamline.forms.models import Photo, TailoringForm
 from seamline.forms.schemas import FormSubmission
 from seamline.jobs.queries import select_active_members
 from seamline.jobs.writes import JobWrite, check_move, move_job, write_job
@@ -41,9 +41,7 @@ async def submit_form(
         credited_ids = {employee.id}
         if write.job.team_id:
             credited_ids.update(await session.scalars(select_active_members(write.job.team_id)))
-        session.add_all(
-            FormCredit(form_id=form.id, employee_id=employee_id) for employee_id in credited_ids
-        )
+        write.job.credited_employee_ids = sorted(credited_ids)
         session.add_all(
             Photo(key=photo_key, form_id=form.id, position=position)
             for position, photo_key in enumerate(photo_keys)
