@@ -1,4 +1,5 @@
 import { execFile, type ExecFileException } from 'node:child_process';
+import path from 'node:path';
 import { promisify } from 'node:util';
 import { PROJECT_DIRECTORY } from './paths';
 import { SetupError } from './SetupError';
@@ -16,7 +17,7 @@ export async function findServerPython(): Promise<string> {
     ['-C', 'server', 'env', 'info', '--executable'],
     { cwd: PROJECT_DIRECTORY },
   ).then(
-    ({ stdout }) => stdout.trim(),
+    ({ stdout }) => path.resolve(PROJECT_DIRECTORY, 'server', stdout.trim()),
     (error: ExecFileException) => {
       throw new SetupError(
         error.code === 'ENOENT'

@@ -14,7 +14,6 @@ import {
   ManagedProcess,
   type ProcessOptions,
 } from './ManagedProcess';
-import { PROJECT_DIRECTORY } from './paths';
 import { findFreePort, LOOPBACK_HOST } from './ports';
 import { findServerPython, manageDatabase } from './python';
 import { SmtpCatcher } from './SmtpCatcher';
@@ -72,13 +71,12 @@ async function buildEnvironment(
   return {
     WORKSHOP_TIME_ZONE: Intl.DateTimeFormat().resolvedOptions().timeZone,
     ...process.env,
-    PYTHONPATH: PROJECT_DIRECTORY,
     PYTHONUNBUFFERED: '1',
     DATABASE_URL: databaseUrl,
     CELERY_BROKER_URL:
       process.env.CELERY_BROKER_URL || buildBrokerUrl(databaseUrl),
-    CELERY_CONFIG_MODULE: 'dev.stack.celery_config',
-    STACK_QUEUE_NAME: getDatabaseName(databaseUrl),
+    // Stacks that share one Redis must not consume each other's tasks.
+    CELERY_QUEUE: getDatabaseName(databaseUrl),
     JWT_SECRET: await loadJwtSecret(dataDirectory),
     PHOTO_DIRECTORY: photoDirectory,
     SMTP_HOST: LOOPBACK_HOST,

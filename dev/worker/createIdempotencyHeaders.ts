@@ -1,0 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
+export function createIdempotencyHeaders(): { 'Idempotency-Key': string } {
+  return { 'Idempotency-Key': randomUUID() };
+}
