@@ -16,10 +16,7 @@ export class FakeCamera implements Camera {
   isTorchOn = false;
   private readonly activeViews = new Set<{ current: ScannerViewProps }>();
 
-  ScannerView = (props: ScannerViewProps): null => {
-    useActiveView(this, props);
-    return null;
-  };
+  ScannerView = createScannerView(this);
 
   requestPermission = async (): Promise<CameraPermission> => this.permission;
 
@@ -50,14 +47,17 @@ export class FakeCamera implements Camera {
   }
 }
 
-function useActiveView(camera: FakeCamera, props: ScannerViewProps): void {
-  const latestProps = useRef(props);
-  useEffect(() => {
-    latestProps.current = props;
-    camera.isTorchOn = props.isActive && props.isTorchOn;
-  });
-  useEffect(
-    () => (props.isActive ? camera.attachView(latestProps) : undefined),
-    [camera, props.isActive],
-  );
+function createScannerView(camera: FakeCamera): Camera['ScannerView'] {
+  return function ScannerView(props) {
+    const latestProps = useRef(props);
+    useEffect(() => {
+      latestProps.current = props;
+      camera.isTorchOn = props.isActive && props.isTorchOn;
+    });
+    useEffect(
+      () => (props.isActive ? camera.attachView(latestProps) : undefined),
+      [props.isActive],
+    );
+    return null;
+  };
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import type { DatePickerProps } from '../../src/shared/device/types';
 
 /** A date picker that draws nothing and is driven by `pickDate` and `cancel`. */
@@ -6,10 +6,7 @@ export class FakeDatePicker {
   /** The props of the mounted picker, or null while none is open. */
   openProps: DatePickerProps | null = null;
 
-  Component = (props: DatePickerProps): null => {
-    useOpenProps(this, props);
-    return null;
-  };
+  Component = createComponent(this);
 
   pickDate(date: string): void {
     const { minimumDate = date, maximumDate = date, onPick } = this.getProps();
@@ -31,11 +28,16 @@ export class FakeDatePicker {
   }
 }
 
-function useOpenProps(picker: FakeDatePicker, props: DatePickerProps): void {
-  useEffect(() => {
-    picker.openProps = props;
-    return () => {
-      picker.openProps = null;
-    };
-  }, [picker, props]);
+function createComponent(
+  picker: FakeDatePicker,
+): ComponentType<DatePickerProps> {
+  return function DatePicker(props) {
+    useEffect(() => {
+      picker.openProps = props;
+      return () => {
+        picker.openProps = null;
+      };
+    }, [props]);
+    return null;
+  };
 }
