@@ -1,1 +1,58 @@
-export default {} as const;
+export default {
+  title: 'Dashboard',
+  lastSynced: 'Last synced {{time}}',
+  notSynced: 'Not synced yet',
+  notifications: 'Notifications',
+  jobs: 'Jobs',
+  scan: 'Scan',
+  recentlyApproved: 'Approved (7d)',
+  review: {
+    waiting: 'waiting for review',
+    oldestSince: 'Oldest: {{time}}',
+    start: 'Start review',
+    none: 'Nothing waiting for review',
+  },
+  reassign: {
+    message_one: '{{count}} job is with someone who was deactivated.',
+    message_other: '{{count}} jobs are with someone who was deactivated.',
+    action: 'Reassign',
+  },
+  workload: {
+    title: 'Workload',
+    showAll: 'All {{count}}',
+    showFewer: 'Show fewer',
+    summary: '{{name}}: {{inProgress}} in progress, {{paused}} paused',
+    deactivatedName: '{{name}} (deactivated)',
+    noEmployees: 'No employees yet. Add your staff to start assigning jobs.',
+    askAdmin: 'No employees yet. Ask an administrator to add staff.',
+    noMatches: 'No one is working on these garments.',
+  },
+  menu: {
+    title: 'Menu',
+    OrderList: 'Orders',
+    Reports: 'Reports',
+    Staff: 'Staff & Teams',
+    Settings: 'Settings',
+    signOut: 'Sign out',
+  },
+  setup: {
+    title: 'Get your workshop ready',
+    progress: 'Step {{step}} of {{stepCount}}',
+    done: 'Done',
+    department: {
+      title: 'A department',
+      hint: 'Staff and garments belong to one, such as Suits or Alterations.',
+      action: 'Add department',
+    },
+    employee: {
+      title: 'Your staff',
+      hint: 'The tailors who take the jobs.',
+      action: 'Add employee',
+    },
+    product: {
+      title: 'A product',
+      hint: 'One garment, or a whole order at once.',
+      action: 'Add product',
+    },
+  },
+} as const;

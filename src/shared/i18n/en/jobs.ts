@@ -1,1 +1,60 @@
-export default {} as const;
+export default {
+  title: 'Jobs',
+  garmentCount_one: '{{count}} garment',
+  garmentCount_other: '{{count}} garments',
+  partialGarmentCount: '{{count}}+ garments',
+  search: 'Product, order or customer',
+  scan: 'Scan',
+  addProduct: 'Add product',
+  statusFilter: {
+    open: 'All open',
+    all: 'Everything',
+    needs_reassigning: 'Needs reassigning',
+  },
+  filters: {
+    departmentId: { label: 'Department', all: 'All departments' },
+    employeeId: { label: 'Employee', all: 'All employees' },
+    orderId: { label: 'Order', all: 'All orders' },
+    orderNumber: 'Order {{orderNumber}}',
+    earlierOrder: 'Earlier order',
+    deactivated: 'Deactivated',
+    clear: 'Clear filters',
+  },
+  card: {
+    order: 'Order {{orderNumber}}',
+    noAssignee: 'No one yet',
+    formerAssignee: 'Another department',
+  },
+  history: {
+    recentOnly: 'Approved in the last 7 days.',
+    showEarlier: 'Show earlier',
+    offline: 'Older garments need a connection.',
+  },
+  selection: {
+    start: 'Select garments',
+    stop: 'Stop selecting',
+    count: '{{count}} selected',
+    hint: 'Tap the garments to assign',
+    selectAll: 'Select all',
+    deselectAll: 'Deselect all',
+    assign_zero: 'Assign',
+    assign_one: 'Assign {{count}} garment',
+    assign_other: 'Assign {{count}} garments',
+    notAssignable:
+      'Only unassigned, in progress and paused garments can be assigned.',
+    teamJobsSkipped_one:
+      '{{count}} team job stays with its team. Tap it to move it too.',
+    teamJobsSkipped_other:
+      '{{count}} team jobs stay with their teams. Tap any to move it too.',
+  },
+  empty: {
+    noJobs: 'No jobs yet — scan or search a product to assign.',
+    noResults: 'Nothing found',
+    noResultsHint: 'No product, order or customer matches “{{query}}”.',
+    noFilteredResultsHint: 'Nothing matches “{{query}}” with these filters.',
+    noMatches: 'No garments here',
+    noMatchesHint: 'Nothing matches these filters right now.',
+    searchEverything: 'Search everything',
+    showOpen: 'Show all open',
+  },
+} as const;

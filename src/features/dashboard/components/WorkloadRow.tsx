@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Employee } from '../../../shared/api';
+import {
+  Avatar,
+  Column,
+  ProgressBar,
+  Row,
+  Text,
+  Touchable,
+} from '../../../shared/components';
+import { formatNumber } from '../../../shared/i18n';
+import { useTheme } from '../../../shared/theme';
+
+interface Props {
+  employee: Employee;
+  inProgress: number;
+  paused: number;
+  /** The job count that fills the bar. */
+  maximum: number;
+  onPress(employeeId: string): void;
+}
+
+export default memo(function WorkloadRow({
+  employee,
+  inProgress,
+  paused,
+  maximum,
+  onPress,
+}: Props) {
+  const { t } = useTranslation('dashboard');
+  const { colors } = useTheme();
+  const name = employee.active
+    ? employee.name
+    : t('workload.deactivatedName', { name: employee.name });
+  return (
+    <Touchable
+      aria-label={t('workload.summary', { name, inProgress, paused })}
+      onPress={() => onPress(employee.id)}
+    >
+      <Row gap="md">
+        <Avatar name={employee.name} size={36} />
+        <Column isFlexible gap="xs">
+          <Row justify="space-between">
+            <Text
+              variant="label"
+              tone={employee.active ? 'default' : 'danger'}
+              numberOfLines={2}
+            >
+              {name}
+            </Text>
+            <Text variant="label" isTabular style={styles.count}>
+              {formatNumber(inProgress + paused)}
+            </Text>
+          </Row>
+          <ProgressBar
+            total={maximum}
+            segments={[
+              { value: inProgress },
+              { value: paused, color: colors.progressIndicatorPaused },
+            ]}
+          />
+        </Column>
+      </Row>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({ count: { flexShrink: 0 } });

@@ -1,0 +1,2 @@
+export { default as ProductFilterBar } from './components/ProductFilterBar';
+export { default as JobListScreen } from './screens/JobListScreen';
