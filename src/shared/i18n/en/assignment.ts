@@ -1,1 +1,93 @@
-export default {} as const;
+export default {
+  title: {
+    assign: 'Assign {{garmentType}}',
+    reassign: 'Reassign {{garmentType}}',
+    newJob: 'New job for {{garmentType}}',
+    assignMany: 'Assign {{count}} garments',
+    reassignMany: 'Reassign {{count}} garments',
+    blocked: 'Assign',
+  },
+  subtitle: '{{subject}} · fewest open jobs first',
+  modes: {
+    label: 'Assign to',
+    employee: 'Employees',
+    team: 'Teams',
+    distribute: 'Share evenly',
+  },
+  anySkill: 'Any skill',
+  search: 'Search by name',
+  distributeHint: 'Whoever has the least work gets the most.',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  departments: {
+    notice:
+      'These garments are in {{count}} departments. Assign one department at a time.',
+    option: '{{name}} · {{count}}',
+  },
+  candidate: {
+    open: 'open',
+    addedCount: '+{{count}}',
+    resultingCount: '{{count}} in all',
+    current: 'Assigned now',
+    urgent: '{{count}} urgent',
+    high: '{{count}} high',
+    members_one: '{{count}} member',
+    members_other: '{{count}} members',
+  },
+  dueDate: 'Due date',
+  priority: 'Priority',
+  mixedValue: 'Keep each',
+  submit: {
+    chooseEmployee: 'Choose an employee',
+    chooseTeam: 'Choose a team',
+    choosePeople: 'Tick who shares the work',
+    assign: 'Assign to {{name}}',
+    reassign: 'Reassign to {{name}}',
+    distribute: 'Share among {{count}} people',
+    update: 'Save changes',
+    unchanged: 'Already with {{name}}',
+    level: 'Already shared evenly',
+  },
+  confirmation: {
+    single: '{{productId}} assigned to {{name}}',
+    many: '{{count}} garments assigned to {{name}}',
+    distributed: '{{count}} garments shared among {{peopleCount}} people',
+    updated_one: 'Changes saved',
+    updated_other: 'Changes saved for {{count}} garments',
+    partial:
+      '{{count}} of {{total}} garments assigned. The others had just been changed.',
+  },
+  exclusions: {
+    title: 'Left out:',
+    completed_one: '{{count}} garment needs review first.',
+    completed_other: '{{count}} garments need review first.',
+    approved_one: '{{count}} garment is already approved.',
+    approved_other: '{{count}} garments are already approved.',
+    cancelled_one: '{{count}} garment is cancelled.',
+    cancelled_other: '{{count}} garments are cancelled.',
+    failedChange_one:
+      '{{count}} garment has an unsent change to retry or discard first.',
+    failedChange_other:
+      '{{count}} garments have unsent changes to retry or discard first.',
+  },
+  empty: {
+    nothingAssignable: 'Nothing to assign',
+    tooManyTitle: 'Too many garments',
+    tooManyMessage:
+      'You selected {{count}}. Assign at most {{maximum}} at a time.',
+    noMatchTitle: 'No one matches',
+    clearFilters: 'Show everyone',
+    employee: {
+      title: 'No employees in {{department}}',
+      adminMessage: 'Add an employee to this department, then assign the work.',
+      message: 'Ask an administrator to add staff to this department.',
+      action: 'Add employee',
+    },
+    team: {
+      title: 'No teams in {{department}}',
+      adminMessage: 'A team needs at least one active member to take work.',
+      message: 'Choose an employee, or ask an administrator to set up a team.',
+      action: 'Add team',
+    },
+  },
+} as const;
