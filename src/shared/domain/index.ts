@@ -4,5 +4,6 @@ export * from './productId';
 export * from './roles';
 export * from './staffDirectory';
 export * from './status';
+export * from './statusFilters';
 export * from './workload';
 export * from './workshopDate';

@@ -4,8 +4,7 @@ import {
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
-import type { ProductStatusFilter } from '../api';
-import type { ProductFilters } from '../domain';
+import type { ProductFilters, StatusFilter } from '../domain';
 
 /** Routes carry IDs, never records. */
 export type RouteParameters = {
@@ -13,7 +12,9 @@ export type RouteParameters = {
   JobList:
     | (ProductFilters & {
         /** `all` spans every status; the default is `open`. */
-        status?: ProductStatusFilter | 'all';
+        status?: StatusFilter;
+        /** With `status: 'approved'`, starts with the last 7 days only. */
+        isRecentOnly?: boolean;
         focusSearch?: boolean;
         /** Opens in selection mode, for example to move all of a tailor's jobs. */
         startSelecting?: boolean;
