@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Enum, ForeignKey, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, Enum, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -64,3 +64,11 @@ class Review(Base):
     )
     reviewer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+Index(
+    "ix_reviews_rejected",
+    Review.job_id,
+    postgresql_include=["reasons"],
+    postgresql_where=Review.decision == Decision.REJECTED,
+)

@@ -57,6 +57,13 @@ Index(
     "uq_jobs_open_product", Job.product_id, unique=True, postgresql_where=Job.approved_at.is_(None)
 )
 Index("ix_jobs_approved_at", Job.approved_at)
+# With `ix_reviews_rejected`, this counts a year's rejection reasons from the indexes alone.
+Index(
+    "ix_jobs_reworked",
+    Job.approved_at,
+    postgresql_include=["id", "department_id"],
+    postgresql_where=Job.rework_count > 0,
+)
 
 
 class StatusEvent(Base):

@@ -8,8 +8,7 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, func, literal, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, and_, func, literal, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.enums import Decision
@@ -45,43 +44,36 @@ class JobGroup(NamedTuple):
 async def build_approval_report(
     session: AsyncSession, user: User, query: ReportQuery, time_zone: ZoneInfo
 ) -> ApprovalReport:
-    condition = and_(
-        await build_job_condition(session, user, query),
-        Job.approved_at >= get_day_start(query.start_date, time_zone),
-        Job.approved_at < get_day_end(query.end_date, time_zone),
-    )
+    job_condition = await build_job_condition(session, user, query)
+
+    def build_condition(period: Period) -> ColumnElement[bool]:
+        return and_(
+            job_condition,
+            Job.approved_at >= get_day_start(period.start_date, time_zone),
+            Job.approved_at < get_day_end(period.end_date, time_zone),
+        )
+
     periods = split_range(query.start_date, query.end_date)
-    groups = await _load_job_groups(session, condition, periods, time_zone)
+    groups = await _load_job_groups(session, [build_condition(period) for period in periods])
     return ApprovalReport(
         total=_compute_figures(groups),
         rows=await _build_employee_rows(session, groups),
-        periods=[
-            PeriodFigures(
-                **period._asdict(),
-                **dict(
-                    _compute_figures([group for group in groups if group.period_index == index])
-                ),
-            )
-            for index, period in enumerate(periods)
-        ],
-        reasons=await _count_rejection_reasons(session, condition),
+        periods=_build_period_rows(periods, groups),
+        reasons=await _count_rejection_reasons(
+            session, build_condition(Period(query.start_date, query.end_date))
+        ),
     )
 
 
 async def _load_job_groups(
-    session: AsyncSession,
-    condition: ColumnElement[bool],
-    periods: list[Period],
-    time_zone: ZoneInfo,
+    session: AsyncSession, period_conditions: list[ColumnElement[bool]]
 ) -> list[JobGroup]:
-    """Aggregate in one pass over the jobs. Every figure is then a sum over some of the groups."""
-    period_ends = literal(
-        [get_day_end(period.end_date, time_zone) for period in periods], ARRAY(Job.approved_at.type)
-    )
-    period_index = func.width_bucket(Job.approved_at, period_ends).label("period_index")
-    rows = await session.execute(
+    """Read each job once. Every figure is then a sum over some of the groups."""
+    # One branch a period. Grouped by a computed period, PostgreSQL overestimates the number of
+    # groups and sorts all the jobs on disk.
+    branches = [
         select(
-            period_index,
+            literal(period_index),
             Job.credited_employee_ids,
             func.count(),
             func.count(Job.team_id),
@@ -89,9 +81,20 @@ async def _load_job_groups(
             func.sum(Job.approved_at - Job.assigned_at),
         )
         .where(condition)
-        .group_by(period_index, Job.credited_employee_ids)
-    )
-    return [JobGroup._make(row) for row in rows]
+        .group_by(Job.credited_employee_ids)
+        for period_index, condition in enumerate(period_conditions)
+    ]
+    return [JobGroup._make(row) for row in await session.execute(union_all(*branches))]
+
+
+def _build_period_rows(periods: list[Period], groups: list[JobGroup]) -> list[PeriodFigures]:
+    return [
+        PeriodFigures(
+            **period._asdict(),
+            **dict(_compute_figures([group for group in groups if group.period_index == index])),
+        )
+        for index, period in enumerate(periods)
+    ]
 
 
 async def _build_employee_rows(

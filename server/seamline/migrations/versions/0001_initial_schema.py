@@ -306,6 +306,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
     )
     op.create_index("ix_jobs_approved_at", "jobs", ["approved_at"])
+    op.create_index(
+        "ix_jobs_reworked",
+        "jobs",
+        ["approved_at"],
+        postgresql_include=["id", "department_id"],
+        postgresql_where=sa.text("rework_count > 0"),
+    )
     op.create_index(op.f("ix_jobs_employee_id"), "jobs", ["employee_id"])
     op.create_index(op.f("ix_jobs_product_id"), "jobs", ["product_id"])
     op.create_index(op.f("ix_jobs_team_id"), "jobs", ["team_id"])
@@ -443,6 +450,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("form_id", name=op.f("uq_reviews_form_id")),
     )
     op.create_index(op.f("ix_reviews_job_id"), "reviews", ["job_id"])
+    op.create_index(
+        "ix_reviews_rejected",
+        "reviews",
+        ["job_id"],
+        postgresql_include=["reasons"],
+        postgresql_where=sa.text("decision = 'rejected'"),
+    )
     op.create_table(
         "status_events",
         sa.Column("id", sa.Uuid(), nullable=False),
