@@ -5,6 +5,7 @@ from celery import Celery
 from seamline.config import Settings
 
 DELIVER_OUTBOX_TASK = "seamline.deliver_outbox"
+PURGE_TASK = "seamline.purge_expired_records"
 
 
 def create_celery_app(settings: Settings) -> Celery:

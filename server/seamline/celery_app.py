@@ -5,14 +5,13 @@ import logging
 
 from celery.schedules import crontab
 
-from seamline.broker import DELIVER_OUTBOX_TASK, create_celery_app
+from seamline.broker import DELIVER_OUTBOX_TASK, PURGE_TASK, create_celery_app
 from seamline.config import Settings
 from seamline.database import open_session_factory
 from seamline.notifications.completions import notify_completions
 from seamline.notifications.push_relay import push_next_assignment
 from seamline.purge import purge_expired_records
 
-PURGE_TASK = "seamline.purge_expired_records"
 OUTBOX_INTERVAL_SECONDS = 10
 
 # At INFO, httpx logs each request's URL, and the relay's URL may hold credentials.

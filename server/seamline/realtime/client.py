@@ -8,9 +8,11 @@ from enum import IntEnum
 from fastapi import WebSocket, WebSocketDisconnect
 
 from seamline.auth.tokens import TokenClaims
+from seamline.realtime.schemas import ReadyMessage
 
 MAX_QUEUED_MESSAGES = 512
 CLOSE_TIMEOUT_SECONDS = 5
+READY_MESSAGE = ReadyMessage(type="ready").model_dump_json()
 
 
 class CloseCode(IntEnum):
@@ -24,12 +26,18 @@ class CloseCode(IntEnum):
 class Client:
     def __init__(self, claims: TokenClaims) -> None:
         self.claims = claims
+        self._is_ready = False
         self._messages: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_MESSAGES)
         self._close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
 
+    def mark_ready(self) -> None:
+        """Send `ready`. Nothing is sent before it."""
+        self._is_ready = True
+        self.send(READY_MESSAGE)
+
     def send(self, message: str) -> None:
         """Queue `message` without waiting. A client whose queue is full is closed."""
-        if self._close_code.done():
+        if not self._is_ready or self._close_code.done():
             return
         try:
             self._messages.put_nowait(message)

@@ -7,9 +7,6 @@ from seamline.auth.tokens import Audience
 from seamline.errors import ApiError, ErrorCode
 from seamline.realtime.batch import ChangeBatch
 from seamline.realtime.client import Client, CloseCode
-from seamline.realtime.schemas import ReadyMessage
-
-READY_MESSAGE = ReadyMessage(type="ready").model_dump_json()
 
 
 def get_close_code(error: ApiError) -> CloseCode:
@@ -31,7 +28,7 @@ class Feed(ABC):
 
     @abstractmethod
     async def subscribe_client(self, session: AsyncSession, client: Client) -> None:
-        """Authenticate `client` and send it `ready`, or raise ApiError."""
+        """Authenticate `client` and mark it ready, or raise ApiError."""
 
     @abstractmethod
     async def reauthorize_client(self, session: AsyncSession, client: Client) -> None:

@@ -5,11 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from seamline.auth.service import authenticate_user
 from seamline.auth.tokens import Audience
 from seamline.notifications.service import load_notifications
-from seamline.products.queries import load_product_rows
+from seamline.products.rows import load_product_rows
 from seamline.products.schemas import ProductRow
 from seamline.realtime.batch import ChangeBatch
 from seamline.realtime.client import Client, CloseCode
-from seamline.realtime.feed import READY_MESSAGE, Feed
+from seamline.realtime.feed import Feed
 from seamline.realtime.schemas import NotificationMessage, RowsMessage, StaffChangedMessage
 from seamline.scope import has_global_scope
 from seamline.staff.models import User
@@ -26,7 +26,7 @@ class ManagerFeed(Feed):
 
     async def subscribe_client(self, session: AsyncSession, client: Client) -> None:
         self._user_by_client[client] = await authenticate_user(session, client.claims)
-        client.send(READY_MESSAGE)
+        client.mark_ready()
 
     async def reauthorize_client(self, session: AsyncSession, client: Client) -> None:
         user = await authenticate_user(session, client.claims)

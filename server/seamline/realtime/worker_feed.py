@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from seamline.auth.tokens import Audience
 from seamline.realtime.batch import ChangeBatch
 from seamline.realtime.client import Client
-from seamline.realtime.feed import READY_MESSAGE, Feed
+from seamline.realtime.feed import Feed
 from seamline.realtime.schemas import JobsMessage
 from seamline.worker_api.pairing import authenticate_employee
 from seamline.worker_api.queries import find_assignee_ids, load_worker_jobs
@@ -24,7 +24,7 @@ class WorkerFeed(Feed):
 
     async def subscribe_client(self, session: AsyncSession, client: Client) -> None:
         await authenticate_employee(session, client.claims)
-        client.send(READY_MESSAGE)
+        client.mark_ready()
         # The first list is part of a batch too, so that an older list never follows a newer one.
         self._product_ids_by_client[client] = None
         self._request_batch()

@@ -44,10 +44,11 @@ OPENAPI_REQUEST_BODY: dict[str, Any] = {
 }
 
 
-class _SizeLimitedParser(MultiPartParser):
+class _StrictParser(MultiPartParser):
     """Stops at the first byte past a photo's limit. Files are spooled to disk as they arrive."""
 
     _part_size = 0
+    _is_complete = False
 
     def on_part_begin(self) -> None:
         self._part_size = 0
@@ -62,6 +63,17 @@ class _SizeLimitedParser(MultiPartParser):
                 field="photos",
             )
         super().on_part_data(data, start, end)
+
+    def on_end(self) -> None:
+        self._is_complete = True
+
+    async def parse(self) -> FormData:
+        parts = await super().parse()
+        # Starlette drops an unfinished last part, which would submit the form without that photo.
+        if not self._is_complete:
+            await parts.close()
+            raise MultiPartException("The multipart body ends before its closing boundary.")
+        return parts
 
 
 async def read_submission(request: Request) -> tuple[FormSubmission, list[EncodedPhoto]]:
@@ -82,7 +94,7 @@ async def read_submission(request: Request) -> tuple[FormSubmission, list[Encode
 async def _read_parts(request: Request) -> FormData:
     if not request.headers.get("content-type", "").lower().startswith(MEDIA_TYPE):
         raise _build_error("Content-Type", f"must be {MEDIA_TYPE}")
-    parser = _SizeLimitedParser(
+    parser = _StrictParser(
         request.headers, request.stream(), max_files=MAX_PHOTO_COUNT, max_fields=1
     )
     try:

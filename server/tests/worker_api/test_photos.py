@@ -1,0 +1,131 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from seamline.body_limit import MEGABYTE
+from tests.assertions import assert_error, read_json
+from tests.submissions import encode_image, post_form
+
+
+@pytest.fixture
+def upload_photo(worker_client, manager_client, database, job):
+    """Return a function that submits one photo and downloads what the server stored."""
+
+    def upload(content, size="full"):
+        read_json(post_form(worker_client, job, [content]))
+        database.refresh(job)
+        [key] = read_json(manager_client.get(f"/forms/{job.pending_form_id}"))["form"]["photoKeys"]
+        return manager_client.get(f"/photos/{key}", params={"size": size}).content
+
+    return upload
+
+
+def test_photo_is_turned_upright(upload_photo):
+    image = Image.new("RGB", (80, 40), "white")
+    image.paste("black", (0, 0, 40, 40))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    stored_image = Image.open(BytesIO(upload_photo(encode_image(image, exif=exif)))).convert("L")
+
+    assert stored_image.size == (40, 80)
+    assert stored_image.getpixel((20, 10)) < 10
+    assert stored_image.getpixel((20, 70)) > 245
+
+
+@pytest.mark.parametrize("size", ["full", "thumbnail"])
+def test_metadata_is_removed(upload_photo, size):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Artist] = "private"
+    content = encode_image(exif=exif, comment="private", xmp=b"private", icc_profile=b"private")
+
+    stored_content = upload_photo(content + b"private", size)
+
+    assert stored_content.startswith(b"\xff\xd8")
+    assert b"private" not in stored_content
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [("full", (2000, 1500)), ("thumbnail", (400, 300))]
+)
+def test_large_photo_is_scaled_down(upload_photo, size, expected_size):
+    content = encode_image(Image.new("RGB", (4032, 3024)))
+
+    assert Image.open(BytesIO(upload_photo(content, size))).size == expected_size
+
+
+@pytest.mark.parametrize(
+    ("mode", "image_format"),
+    [("RGBA", "PNG"), ("P", "PNG"), ("1", "PNG"), ("RGB", "WEBP"), ("CMYK", "JPEG"), ("L", "JPEG")],
+)
+def test_other_formats_and_colour_modes_are_stored_as_jpeg(upload_photo, mode, image_format):
+    content = encode_image(Image.new(mode, (4100, 41)), image_format)
+
+    stored_image = Image.open(BytesIO(upload_photo(content)))
+
+    assert (stored_image.format, stored_image.mode, stored_image.width) == ("JPEG", "RGB", 2000)
+
+
+def test_transparency_becomes_white(upload_photo):
+    content = encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG")
+
+    assert Image.open(BytesIO(upload_photo(content))).getpixel((4, 4)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"not an image", encode_image()[:-40], encode_image(image_format="TIFF")],
+    ids=["empty", "text", "truncated", "tiff"],
+)
+def test_undecodable_photo_fails_the_whole_form(worker_client, job, photo_directory, content):
+    response = post_form(worker_client, job, [encode_image(), content])
+
+    assert_error(response, 422, "invalid_input", "photos.1")
+    assert list(photo_directory.iterdir()) == []
+
+
+def test_photo_of_50_megapixels_is_accepted(upload_photo):
+    content = encode_image(Image.new("L", (10_000, 5_000)))
+
+    assert Image.open(BytesIO(upload_photo(content))).size == (2000, 1000)
+
+
+@pytest.mark.parametrize("height", [5_001, 20_000])
+def test_photo_over_50_megapixels_is_refused_from_its_header(worker_client, job, height):
+    header = encode_image(Image.new("1", (10_000, height)), "PNG")[:100]
+
+    response = post_form(worker_client, job, [header])
+
+    assert_error(response, 422, "invalid_input", "photos.0")
+    assert "50 megapixels" in response.json()["message"]
+
+
+def test_each_photo_may_have_20_megabytes(worker_client, job):
+    content = encode_image().ljust(20 * MEGABYTE, b"\x00")
+
+    assert post_form(worker_client, job, [content] * 2).status_code == 200
+
+
+def test_chunked_photo_over_20_megabytes_is_refused(worker_client, job):
+    def generate_body():
+        yield b'--x\r\nContent-Disposition: form-data; name="photos"; filename="a.jpg"\r\n\r\n'
+        yield from [bytes(MEGABYTE)] * 20
+        yield b"\x00\r\n--x--\r\n"
+
+    response = worker_client.post(
+        f"/worker/jobs/{job.id}/form",
+        content=generate_body(),
+        headers={"Content-Type": "multipart/form-data; boundary=x"},
+    )
+
+    assert_error(response, 413, "payload_too_large", "photos")
+    assert "20 MB" in response.json()["message"]
+
+
+def test_form_takes_at_most_12_photos(worker_client, job):
+    response = post_form(worker_client, job, [encode_image()] * 13)
+
+    assert_error(response, 422, "invalid_input")
+    assert "12" in response.json()["message"]
+    assert post_form(worker_client, job, [encode_image()] * 12).status_code == 200
