@@ -14,7 +14,10 @@ UPLOAD_PATH = re.compile(r"/worker/jobs/[^/]+/form$")
 
 
 class BodyLimitMiddleware:
-    """Stops reading a request body at its limit, with or without a Content-Length."""
+    """Stops reading a request body at its limit, with or without a Content-Length.
+
+    FastAPI's own `max_body_size` answers without an `ErrorBody` and does not name the limit.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

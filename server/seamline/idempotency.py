@@ -29,6 +29,14 @@ class IdempotencyRecord(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
+_CLAIM_KEY = (
+    insert(IdempotencyRecord)
+    .on_conflict_do_nothing()
+    .returning(IdempotencyRecord.key)
+    .execution_options(dml_strategy="raw")
+)
+
+
 async def claim_key(
     session: AsyncSession,
     actor_id: UUID,
@@ -45,16 +53,14 @@ async def claim_key(
     waits here until the first request ends.
     """
     claimed_key = await session.scalar(
-        insert(IdempotencyRecord)
-        .values(
-            actor_id=actor_id,
-            key=key,
-            operation=operation,
-            resource_id=resource_id,
-            job_version=job_version,
-        )
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord.key)
+        _CLAIM_KEY,
+        {
+            "actor_id": actor_id,
+            "key": key,
+            "operation": operation,
+            "resource_id": resource_id,
+            "job_version": job_version,
+        },
     )
     if claimed_key is not None:
         return None

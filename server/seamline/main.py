@@ -75,7 +75,7 @@ def _build_api() -> FastAPI:
         docs=None,
     )
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=4)
+    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=6)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,6 +1,6 @@
 """Base classes and field types of the API's requests and responses."""
 
-from datetime import date
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated, Any
 
@@ -10,7 +10,9 @@ from pydantic import (
     BeforeValidator,
     ConfigDict,
     Field,
+    PlainSerializer,
     StringConstraints,
+    WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
 
@@ -87,6 +89,11 @@ def parse_calendar_date(value: object) -> date:
     return day
 
 
+def format_timestamp(time: datetime) -> str:
+    """Use the fixed-width format of JavaScript's `toISOString`, which sorts as text."""
+    return time.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
 WithoutNul = AfterValidator(reject_nul)
 
 Name = Annotated[
@@ -99,6 +106,11 @@ ProductId = Annotated[
     str, constrain_text(1, MAX_PRODUCT_ID_LENGTH), AfterValidator(normalize_product_id)
 ]
 CalendarDate = Annotated[date, BeforeValidator(parse_calendar_date)]
+Timestamp = Annotated[
+    datetime,
+    PlainSerializer(format_timestamp, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
 Version = Annotated[int, Field(ge=1, le=MAX_VERSION)]
 
 # The server stores measurements and never computes with them. A float with this few digits

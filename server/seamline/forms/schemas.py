@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -13,6 +12,7 @@ from seamline.schemas import (
     MeasurementValue,
     Name,
     RequestModel,
+    Timestamp,
     VersionedRequest,
     WithoutNul,
     constrain_text,
@@ -42,7 +42,7 @@ class Review(ApiModel):
     reasons: list[RejectionReason]
     reviewer_id: UUID
     reviewer_name: str
-    at: datetime
+    at: Timestamp
 
 
 class TailoringForm(ApiModel):
@@ -50,7 +50,7 @@ class TailoringForm(ApiModel):
     job_id: UUID
     product_id: str
     attempt: int
-    submitted_at: datetime
+    submitted_at: Timestamp
     submitted_by_name: str
     measurements: list[Measurement]
     alterations: list[str]

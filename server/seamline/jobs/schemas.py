@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -12,6 +11,7 @@ from seamline.schemas import (
     Comment,
     ProductId,
     RequestModel,
+    Timestamp,
     VersionedRequest,
     WithoutNul,
     constrain_text,
@@ -25,9 +25,9 @@ class JobSummary(ApiModel):
     assignee_type: AssigneeType
     assignee_id: UUID
     status: JobStatus
-    assigned_at: datetime
-    completed_at: datetime | None
-    approved_at: datetime | None
+    assigned_at: Timestamp
+    completed_at: Timestamp | None
+    approved_at: Timestamp | None
     rework_count: int
     version: int
     status_version: int
@@ -40,7 +40,7 @@ class StatusEvent(ApiModel):
     job_id: UUID
     from_status: JobStatus | None = Field(alias="from")
     to_status: JobStatus = Field(alias="to")
-    at: datetime
+    at: Timestamp
     actor_name: str
     comment: str | None
     assignee_name: str | None

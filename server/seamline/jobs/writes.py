@@ -15,7 +15,7 @@ from seamline.idempotency import claim_key
 from seamline.jobs.models import Job, StatusEvent
 from seamline.jobs.queries import build_assignee_condition
 from seamline.products.models import Product
-from seamline.products.queries import load_product_row
+from seamline.products.rows import load_product_row
 from seamline.products.schemas import JobWriteResult
 from seamline.products.writes import record_row_change
 from seamline.scope import build_scope_condition

@@ -1,7 +1,15 @@
-from datetime import date, datetime
+from datetime import date
 from uuid import UUID
 
-from seamline.schemas import ApiModel, CalendarDate, Name, PatchRequest, RequestModel, ShortText
+from seamline.schemas import (
+    ApiModel,
+    CalendarDate,
+    Name,
+    PatchRequest,
+    RequestModel,
+    ShortText,
+    Timestamp,
+)
 
 
 class OrderCounts(ApiModel):
@@ -22,7 +30,7 @@ class Order(ApiModel):
     order_number: str
     customer_ref: str
     due_date: date
-    created_at: datetime
+    created_at: Timestamp
     version: int
     counts: OrderCounts
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from seamline.auth.dependencies import CurrentUser, ManagerUser
 from seamline.config import AppSettings, WorkshopDate
@@ -28,13 +28,13 @@ router = APIRouter(tags=["products"], responses=describe_errors(401, 403))
 ProductIdQuery = Annotated[ProductId, Query(alias="id")]
 
 
-@router.get("/working-set")
+@router.get("/working-set", response_model=WorkingSet)
 async def get_working_set(
     session: DatabaseSession, user: CurrentUser, settings: AppSettings
-) -> WorkingSet:
+) -> Response:
     """Every product in scope that is unassigned, open or approved in the last 7 days."""
-    rows = await queries.load_working_set(session, user)
-    return WorkingSet(rows=rows, time_zone=settings.workshop_time_zone.key)
+    content = await queries.render_working_set(session, user, settings.workshop_time_zone)
+    return Response(content, media_type="application/json")
 
 
 @router.get("/products")

@@ -1,6 +1,6 @@
 from collections import Counter
 from collections.abc import Iterable
-from datetime import date, datetime
+from datetime import date
 from enum import StrEnum, auto
 from typing import Annotated, Self
 from uuid import UUID
@@ -21,6 +21,7 @@ from seamline.schemas import (
     PatchRequest,
     ProductId,
     RequestModel,
+    Timestamp,
 )
 
 
@@ -60,7 +61,7 @@ class ProductRow(ApiModel):
     due_date: date
     department_id: UUID
     targets: list[Target]
-    cancelled_at: datetime | None
+    cancelled_at: Timestamp | None
     cancellation_reason: str | None
     job: JobSummary | None
 
@@ -79,7 +80,7 @@ class ProductPage(ProductRows):
 
 class ProductDetail(ApiModel):
     row: ProductRow
-    created_at: datetime
+    created_at: Timestamp
     events: list[StatusEvent]
 
 

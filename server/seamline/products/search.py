@@ -8,11 +8,13 @@ from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, select, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from seamline.jobs.models import Job
 from seamline.jobs.queries import build_assignee_condition
+from seamline.orders.models import Order
 from seamline.orders.queries import build_order_search_condition
 from seamline.pagination import DEFAULT_PAGE_SIZE, CursorTime, decode_cursor, encode_cursor
 from seamline.products.models import Product
-from seamline.products.queries import PRODUCT_ROWS, fetch_product_rows
+from seamline.products.rows import PRODUCT_ROWS, fetch_product_rows
 from seamline.products.schemas import ProductPage, ProductRow, ProductStatusFilter
 from seamline.products.status import build_status_condition
 from seamline.schemas import MAX_BATCH_SIZE, ApiModel, ProductId, ShortText
@@ -73,25 +75,27 @@ async def load_product_page(
     )
     # The extra row shows whether a next page exists.
     row_limit = search.limit + 1
-    statement = (
-        PRODUCT_ROWS.where(*_build_filters(user, search, today))
+    candidates = (
+        select(Product.id)
+        .outerjoin(Job, Job.id == Product.current_job_id)
+        .where(*_build_filters(user, search, today))
         .order_by(*sort_order)
         .limit(row_limit)
     )
+    branches = [candidates]
     if search.query:
         # Separate branches let each match use its own index and stop at the limit. OR would not.
-        candidates = statement.with_only_columns(Product.id)
-        matching_ids = union_all(
+        matching_orders = select(Order.id).where(build_order_search_condition(search.query))
+        branches = [
             candidates.where(build_search_condition(Product.id, search.query)),
-            candidates.where(build_order_search_condition(search.query)),
-        ).subquery()
-        statement = (
-            PRODUCT_ROWS.where(Product.id.in_(select(matching_ids)))
-            .order_by(*sort_order)
-            .limit(row_limit)
-        )
-
-    rows = await fetch_product_rows(session, statement)
+            candidates.where(Product.order_id.in_(matching_orders)),
+        ]
+    rows = await fetch_product_rows(
+        session,
+        PRODUCT_ROWS.where(Product.id.in_(union_all(*branches)))
+        .order_by(*sort_order)
+        .limit(row_limit),
+    )
     page_rows = rows[: search.limit]
     has_next_page = len(rows) > search.limit
     return ProductPage(

@@ -9,7 +9,7 @@ from seamline.errors import ApiError, ErrorCode, NotFoundError
 from seamline.idempotency import claim_key
 from seamline.orders.service import insert_order, lock_order_shared
 from seamline.products.models import Product
-from seamline.products.queries import load_product_row, load_product_rows
+from seamline.products.rows import load_product_row, load_product_rows
 from seamline.products.schemas import ProductCreate, ProductRow, ProductUpdate
 from seamline.products.writes import cancel_products, lock_product, record_row_change
 from seamline.realtime.publisher import publish_product_changes

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from seamline.clock import get_current_time
 from seamline.errors import NotFoundError
 from seamline.products.models import IS_OPEN, ROW_VERSION_SEQUENCE, Product
-from seamline.products.queries import build_ids_condition, load_product_row
+from seamline.products.rows import build_ids_condition, load_product_row
 from seamline.products.schemas import ProductRow
 from seamline.realtime.publisher import publish_product_changes
 from seamline.scope import build_scope_condition

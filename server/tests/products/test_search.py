@@ -7,7 +7,8 @@ from seamline import clock
 from seamline.clock import get_current_time
 from seamline.enums import JobStatus
 from tests.assertions import assert_error, read_json
-from tests.product_requests import search_ids
+from tests.job_requests import get_detail
+from tests.product_requests import CHEST_TARGET, search_ids
 
 
 @pytest.fixture
@@ -42,6 +43,17 @@ def test_working_set_holds_open_and_recently_approved_products(manager_client):
     expected_ids = {"UNASSIGNED", "LATE", "IN_PROGRESS", "PAUSED", "COMPLETED", "RECENT"}
     assert {row["id"] for row in working_set["rows"]} == expected_ids
     assert working_set["timeZone"] == "Europe/Berlin"
+
+
+@pytest.mark.usefixtures("products_in_every_status")
+def test_working_set_rows_equal_the_validated_rows_of_other_routes(factory, manager_client):
+    product = factory.create_product(instructions='32" hem\\\nفاطمة', targets=[CHEST_TARGET])
+    whole_second = get_current_time().replace(microsecond=0)
+    factory.create_job(product, factory.create_team(), assigned_at=whole_second)
+
+    rows = read_json(manager_client.get("/working-set"))["rows"]
+
+    assert rows == [get_detail(manager_client, row["id"])["row"] for row in rows]
 
 
 @pytest.mark.usefixtures("products_in_every_status")
