@@ -83,7 +83,7 @@ export class Scenario {
           connection.reconnect();
         }
         const { changes } = phone.queueState;
-        changes.filter(hasFailed).forEach(({ id }) => queue.retry(id));
+        queue.retry(changes.filter(hasFailed).map(({ id }) => id));
         queue.sendNow();
         return isLive && changes.length === 0;
       });

@@ -1,3 +1,4 @@
+export * from './digits';
 export * from './filters';
 export * from './jobActions';
 export * from './productId';

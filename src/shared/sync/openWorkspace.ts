@@ -28,12 +28,16 @@ import {
 
 /** The data and connections of one signed-in user. */
 export interface Workspace {
+  /** Differs between users, servers and scopes. */
+  id: string;
   api: ApiClient;
   cache: ServerCache;
   files: ServerFiles;
   queue: ChangeQueue;
   connection: ConnectionManager;
   pushGateway: PushGateway;
+  /** Resets the changes' attempts and sends them, looking for the server first if it was unreachable. */
+  retryChanges(ids: string[]): void;
   /** Removes cached records and files, never the queue or its sync errors. */
   clearCache(): Promise<void>;
   close(): void;
@@ -148,12 +152,19 @@ export async function openWorkspace({
   ];
 
   return {
+    id: getCacheKey(session),
     api,
     cache,
     files,
     queue,
     connection,
     pushGateway,
+    retryChanges(ids) {
+      queue.retry(ids);
+      if (!isOnline()) {
+        connection.reconnect();
+      }
+    },
     async clearCache() {
       cache.reset();
       await Promise.all([

@@ -153,7 +153,7 @@ describe('when the assignee is deactivated before the sync', () => {
     const { phone, id, change } = await startPhoneWithFailedAssignment();
     context.workshop.staff.employees[0].active = true;
 
-    phone.workspace.queue.retry(change.id);
+    phone.workspace.queue.retry([change.id]);
     await phone.waitUntilQueueIsEmpty();
 
     expect(context.workshop.getRow(id).job.status).toBe('paused');

@@ -91,9 +91,9 @@ export class ChangeQueue {
     return this.removeIf(id, () => !this.sender.isInFlight(id));
   }
 
-  retry(id: string): void {
-    this.store.dispatch(queueActions.attemptsReset(id));
-    this.sender.release([id]);
+  retry(ids: string[]): void {
+    this.store.dispatch(queueActions.attemptsReset(ids));
+    this.sender.releaseTimedHolds(ids);
   }
 
   markSyncErrorsRead(ids: string[]): void {

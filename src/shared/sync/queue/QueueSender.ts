@@ -59,8 +59,8 @@ export class QueueSender {
     this.sendReadyChanges();
   }
 
-  releaseTimedHolds(): void {
-    this.release([...this.holds.keys()].filter(id => this.holds.get(id)));
+  releaseTimedHolds(ids = [...this.holds.keys()]): void {
+    this.release(ids.filter(id => this.holds.get(id)));
   }
 
   sendReadyChanges(): void {

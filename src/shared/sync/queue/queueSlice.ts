@@ -57,9 +57,8 @@ export const { reducer: queueReducer, actions: queueActions } = createSlice({
           index < RETAINED_SYNC_ERROR_COUNT || !syncError.read,
       );
     },
-    attemptsReset(state, { payload: id }: PayloadAction<string>) {
-      const change = state.changes.find(candidate => candidate.id === id);
-      if (change) {
+    attemptsReset(state, { payload: ids }: PayloadAction<string[]>) {
+      for (const change of state.changes.filter(({ id }) => ids.includes(id))) {
         change.attempts = 0;
         change.lastError = null;
       }

@@ -1,0 +1,3 @@
+export { default as BrandLayout } from './components/BrandLayout';
+export { default as SignInScreen } from './screens/SignInScreen';
+export { useSignOut } from './viewmodels/useSignOut';

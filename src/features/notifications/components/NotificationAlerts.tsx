@@ -1,0 +1,62 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useSyncErrors, useWorkspace } from '../../../shared/sync';
+import { markRead } from '../services/markRead';
+
+const ALERT_OPTIONS = { placement: 'top', durationMs: 8_000 } as const;
+
+/** Announces finished jobs and new sync errors above any screen. */
+export default function NotificationAlerts() {
+  const { t } = useTranslation('notifications');
+  const workspace = useWorkspace();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const [latestSyncError] = useSyncErrors();
+  const announcedSyncErrorId = useRef(latestSyncError?.id);
+
+  useEffect(
+    () =>
+      workspace.pushGateway.onMessage(
+        ({ id, productId, formId, employeeName }) =>
+          toast.show({
+            ...ALERT_OPTIONS,
+            tone: 'info',
+            message: t('completed.alert', { employeeName, productId }),
+            action: {
+              label: t('completed.review'),
+              onPress() {
+                markRead(workspace, [id]);
+                // `navigate` would reuse an open Review screen and lose what is typed there.
+                navigation.dispatch(
+                  StackActions.push('Review', { productId, formId }),
+                );
+              },
+            },
+          }),
+      ),
+    [workspace, navigation, toast, t],
+  );
+
+  useEffect(() => {
+    if (
+      latestSyncError &&
+      latestSyncError.id !== announcedSyncErrorId.current
+    ) {
+      announcedSyncErrorId.current = latestSyncError.id;
+      toast.show({
+        ...ALERT_OPTIONS,
+        tone: 'error',
+        message: t('syncError.alert', { productId: latestSyncError.productId }),
+        action: {
+          label: t('syncError.view'),
+          onPress: () => navigation.navigate('Notifications'),
+        },
+      });
+    }
+  }, [latestSyncError, navigation, toast, t]);
+
+  return null;
+}
