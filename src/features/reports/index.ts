@@ -1,0 +1,1 @@
+export { default as ReportsScreen } from './screens/ReportsScreen';
