@@ -14,7 +14,7 @@ import Icon, { type IconName } from '../base/Icon';
 import Text from '../base/Text';
 import Touchable from '../base/Touchable';
 
-export const buttonColors = {
+const buttonColors = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surfaceVariant', foreground: 'text' },
   success: { background: 'success', foreground: 'onPrimary' },

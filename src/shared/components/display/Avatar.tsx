@@ -14,9 +14,8 @@ interface Props {
 
 function getInitials(name: string): string {
   const words = name.trim().split(/\s+/);
-  const outerWords =
-    words.length > 1 ? [words[0], words[words.length - 1]] : words;
-  return outerWords
+  return words
+    .filter((_, index) => index === 0 || index === words.length - 1)
     .map(word => Array.from(word)[0])
     .join('')
     .toUpperCase();
@@ -28,7 +27,7 @@ function getTone(name: string): BadgeTone {
     (sum, character) => sum + character.charCodeAt(0),
     0,
   );
-  return avatarTones[hash % avatarTones.length];
+  return avatarTones[hash % avatarTones.length] ?? 'inProgress';
 }
 
 export default function Avatar({ name, size = 40 }: Props) {

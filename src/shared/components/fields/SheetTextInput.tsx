@@ -4,11 +4,12 @@ import type { TextInput, TextInputProps } from 'react-native';
 
 interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
+  value: string;
 }
 
 /**
- * Props reach a sheet through a portal, one render late. A controlled input would revert each
- * keystroke and move the caret, so the text is held here until `value` catches up.
+ * Props reach a sheet through a portal, so `value` can lag behind typing. A plain controlled
+ * input would drop keystrokes, so typed texts are held here until `value` catches up.
  */
 export default function SheetTextInput({
   ref,
@@ -16,20 +17,22 @@ export default function SheetTextInput({
   onChangeText,
   ...inputProps
 }: Props) {
-  const [text, setText] = useState(value);
+  const [pendingTexts, setPendingTexts] = useState<string[]>([]);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
+    // A `value` that was never typed comes from the parent and replaces the text.
+    const index = pendingTexts.indexOf(value);
+    setPendingTexts(index === -1 ? [] : pendingTexts.slice(index + 1));
     setPreviousValue(value);
-    setText(value);
   }
   return (
     <BottomSheetTextInput
       {...inputProps}
       ref={ref as ComponentProps<typeof BottomSheetTextInput>['ref']}
-      value={text}
-      onChangeText={nextText => {
-        setText(nextText);
-        onChangeText?.(nextText);
+      value={pendingTexts[pendingTexts.length - 1] ?? value}
+      onChangeText={text => {
+        setPendingTexts(current => [...current, text]);
+        onChangeText?.(text);
       }}
     />
   );

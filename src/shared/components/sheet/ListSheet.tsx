@@ -1,4 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 import { createStyles } from '../../theme';
@@ -25,7 +26,8 @@ export default function ListSheet<Item>({
   ...frameProps
 }: Props<Item>) {
   const styles = useStyles();
-  if (!isOpen) {
+  const isFocused = useIsFocused();
+  if (!isOpen || !isFocused) {
     return null;
   }
   return (

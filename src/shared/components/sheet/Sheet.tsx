@@ -1,4 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme';
@@ -12,7 +13,8 @@ interface Props extends SheetProps {
 export default function Sheet({ isOpen, children, ...frameProps }: Props) {
   const styles = useStyles();
   const [contentHeight, setContentHeight] = useState(0);
-  if (!isOpen) {
+  const isFocused = useIsFocused();
+  if (!isOpen || !isFocused) {
     return null;
   }
   return (

@@ -1,5 +1,4 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
@@ -15,14 +14,16 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, MOTION_DURATION_MS, SCRIM_OPACITY } from '../../theme';
+import { createStyles, MOTION_DURATION_MS } from '../../theme';
 import Column from '../base/Column';
 import Row from '../base/Row';
 import Text from '../base/Text';
 import IconButton from '../controls/IconButton';
 import Footer from '../layouts/Footer';
+import SheetBackdrop from './SheetBackdrop';
+import SheetContainer from './SheetContainer';
 import { IsInSheetContext } from './SheetContext';
 import { useSheetLifecycle } from './useSheetLifecycle';
 
@@ -32,6 +33,7 @@ const MAX_LIST_HEIGHT = 680;
 const animationConfigs = { duration: MOTION_DURATION_MS };
 
 export interface SheetProps {
+  /** An open sheet is hidden while another screen covers its own. */
   isOpen: boolean;
   /** Called when the user dismisses the sheet. It must make `isOpen` false. */
   onClose(): void;
@@ -69,10 +71,8 @@ export default function SheetFrame({
   // The content renders in a portal, outside the screen that provides these contexts.
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const { modalRef, requestClose, handleDismiss } = useSheetLifecycle(
-    onClose,
-    hasUnsavedChanges,
-  );
+  const { modalRef, requestClose, handleChange, handleDismiss } =
+    useSheetLifecycle(onClose, hasUnsavedChanges);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -87,26 +87,9 @@ export default function SheetFrame({
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={SCRIM_OPACITY}
-        pressBehavior="none"
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        style={[props.style, styles.backdrop]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={requestClose}
-          style={StyleSheet.absoluteFill}
-        />
-      </BottomSheetBackdrop>
+      <SheetBackdrop {...props} onPress={requestClose} />
     ),
-    [requestClose, styles],
+    [requestClose],
   );
   const renderHandle = useCallback(
     () => (
@@ -128,12 +111,14 @@ export default function SheetFrame({
       keyboardBlurBehavior="restore"
       animationConfigs={animationConfigs}
       backdropComponent={renderBackdrop}
+      containerComponent={SheetContainer}
       handleComponent={renderHandle}
       backgroundComponent={null}
       style={styles.sheet}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <NavigationContext value={navigation}>
@@ -141,7 +126,6 @@ export default function SheetFrame({
           <IsInSheetContext value>
             <View
               role="dialog"
-              aria-modal
               aria-label={title}
               onAccessibilityEscape={requestClose}
               style={styles.dialog}
@@ -202,7 +186,6 @@ export default function SheetFrame({
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  backdrop: { backgroundColor: colors.scrim },
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,23 +1,23 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useConfirmDiscard } from '../dialog/useConfirmDiscard';
 
 interface SheetLifecycle {
   modalRef: RefObject<BottomSheetModal | null>;
   requestClose(): Promise<void>;
+  handleChange(index: number): void;
   handleDismiss(): void;
 }
 
-/**
- * Presents the sheet on mount. The library animates an unmounted sheet out, so `dismiss()`,
- * which blocks later `present()` calls if the sheet is already closed, is never called.
- */
+/** Presents the sheet on mount. The library animates it out on unmount. */
 export function useSheetLifecycle(
   onClose: () => void,
   hasUnsavedChanges: boolean,
 ): SheetLifecycle {
   const modalRef = useRef<BottomSheetModal>(null);
+  // Unlike `modalRef`, this survives unmount.
+  const presentedModalRef = useRef<BottomSheetModal>(null);
   const confirmDiscard = useConfirmDiscard();
   // Null after unmount: the end of the exit animation must not close a sheet that has opened since.
   const propsRef = useRef<{ onClose(): void; hasUnsavedChanges: boolean }>(
@@ -33,6 +33,13 @@ export function useSheetLifecycle(
 
   const handleDismiss = useCallback(() => propsRef.current?.onClose(), []);
 
+  // The library misses an unmount that precedes the entry animation, and opens the sheet anyway.
+  const handleChange = useCallback((index: number) => {
+    if (index >= 0 && !propsRef.current) {
+      presentedModalRef.current?.dismiss();
+    }
+  }, []);
+
   const requestClose = useCallback(async () => {
     if (!propsRef.current?.hasUnsavedChanges || (await confirmDiscard())) {
       handleDismiss();
@@ -41,12 +48,16 @@ export function useSheetLifecycle(
 
   useEffect(() => {
     Keyboard.dismiss();
+    presentedModalRef.current = modalRef.current;
     modalRef.current?.present();
     return () => Keyboard.dismiss();
   }, []);
 
   // The newest listener runs first, so Android's back button closes the top sheet.
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -57,5 +68,5 @@ export function useSheetLifecycle(
     return () => subscription.remove();
   }, [requestClose]);
 
-  return { modalRef, requestClose, handleDismiss };
+  return { modalRef, requestClose, handleChange, handleDismiss };
 }
