@@ -5,7 +5,6 @@ import { JobListScreen } from '../features/jobs';
 import { NotificationsScreen } from '../features/notifications';
 import { ReportsScreen } from '../features/reports';
 import { ScanScreen } from '../features/scan';
-import { ReportsScreen } from '../features/reports';
 import { SettingsScreen } from '../features/settings';
 import type { RouteParameters } from '../shared/navigation';
 
@@ -20,7 +19,6 @@ export default function AppNavigator() {
       <Stack.Screen name="Reports" component={ReportsScreen} />
       <Stack.Screen name="Scan" component={ScanScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
-      <Stack.Screen name="Reports" component={ReportsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
