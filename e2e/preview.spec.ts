@@ -1,4 +1,9 @@
-import { listNotifications } from '../src/shared/api';
+import { PANEL_PATH } from '../dev/preview/protocol';
+import {
+  getCurrentUser,
+  listNotifications,
+  revokeUserSessions,
+} from '../src/shared/api';
 import { expect, test } from './support';
 
 function isApiReachable() {
@@ -56,5 +61,21 @@ test.describe('in a wide window', () => {
     await expect
       .poll(async () => (await listNotifications({ client })).data)
       .toMatchObject([{ productId: product.id }]);
+  });
+});
+
+test.describe('after the admin is signed out on all devices', () => {
+  test.use({ database: 'empty' });
+
+  test('the panel renews its session', async ({ client, request, site }) => {
+    const { data: admin } = await getCurrentUser({ client });
+
+    await revokeUserSessions({ client, path: { userId: admin.id } });
+
+    await expect
+      .poll(async () =>
+        (await request.get(`${site.previewUrl}${PANEL_PATH}/state`)).ok(),
+      )
+      .toBe(true);
   });
 });

@@ -9,7 +9,7 @@ from dev.demo import catalogue
 from dev.demo.staff import DepartmentStaff
 from seamline.database import Base
 from seamline.enums import Decision, JobStatus, PauseReason, RejectionReason
-from seamline.forms.models import FormCredit, Review, TailoringForm
+from seamline.forms.models import Review, TailoringForm
 from seamline.jobs.models import Job, StatusEvent
 from seamline.products.models import Product
 from seamline.staff.models import Employee, Team, User
@@ -136,8 +136,8 @@ class JobHistory:
             notes=catalogue.REWORK_NOTE if self.forms else self.random.choice(catalogue.FORM_NOTES),
         )
         self.forms.append(form)
-        credits = [FormCredit(form_id=form.id, employee_id=worker.id) for worker in self.workers]
-        self.records += [form, *credits]
+        self.records.append(form)
+        self.job.credited_employee_ids = sorted(worker.id for worker in self.workers)
         self.job.completed_at = at
         self.job.pending_form_id = form.id
         self._record_write(at, self.workers[0], JobStatus.COMPLETED, form_id=form.id)

@@ -42,6 +42,8 @@ export interface Stack {
   apiUrl: string;
   /** A session token of the first active admin. */
   adminToken: string;
+  /** Opens a new session, for when that of `adminToken` has been revoked. */
+  createAdminToken(): Promise<string>;
   /** The environment of the server's processes. */
   environment: NodeJS.ProcessEnv;
   api: ManagedProcess;
@@ -102,10 +104,10 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   try {
     await smtp.start();
     const environment = await buildEnvironment(options, smtp.port);
-    const adminToken = await manageDatabase(
-      ['prepare', options.seed],
-      environment,
-    );
+    // `prepare` leaves a migrated and seeded database as it is.
+    const createAdminToken = () =>
+      manageDatabase(['prepare', options.seed], environment);
+    const adminToken = await createAdminToken();
     const apiPort = await findFreePort(options.apiPort, apiHost);
     const apiUrl = `http://${LOOPBACK_HOST}:${apiPort}`;
     const { onOutput, onUnexpectedExit } = options;
@@ -121,6 +123,8 @@ export async function startStack(options: StackOptions): Promise<Stack> {
         `--workers=${apiProcessCount}`,
         '--log-level=warning',
         '--timeout-graceful-shutdown=2',
+        // Longer than Node's idle timeout, so the API never closes a connection that is being reused.
+        '--timeout-keep-alive=75',
       ],
       isReady: () => isUrlHealthy(`${apiUrl}/health`),
     });
@@ -145,6 +149,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     return {
       apiUrl,
       adminToken,
+      createAdminToken,
       environment,
       api,
       celery,

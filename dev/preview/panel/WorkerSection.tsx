@@ -34,7 +34,7 @@ export default function WorkerSection({ jobs, onChange }: Props) {
   return (
     <section>
       <h2>Worker simulator</h2>
-      <p>Acts as the tailor of a job. The newest assignment is first.</p>
+      <p>Acts as a job's tailor. Newest assignment first.</p>
       <input
         type="search"
         aria-label="Filter jobs"

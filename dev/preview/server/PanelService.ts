@@ -64,13 +64,10 @@ function findActingEmployeeId(
 
 /** The data and the actions of the preview's panel. It calls the API as an admin. */
 export class PanelService {
-  private readonly client: ApiClient;
+  private client: ApiClient;
 
   constructor(private readonly stack: Stack) {
-    this.client = createApiClient({
-      serverUrl: stack.apiUrl,
-      token: stack.adminToken,
-    });
+    this.client = this.createClient(stack.adminToken);
   }
 
   async loadState(): Promise<PanelState> {
@@ -122,6 +119,22 @@ export class PanelService {
       case 'submit':
         return worker.submitForm(row.id);
     }
+  }
+
+  /** "Sign out all devices" in the app also revokes the panel's session, so the client renews it. */
+  private createClient(token: string): ApiClient {
+    let renewal: Promise<void> | undefined;
+    return createApiClient({
+      serverUrl: this.stack.apiUrl,
+      token,
+      onError: ({ status }) => {
+        if (status === 401 || status === 403) {
+          renewal ??= this.stack.createAdminToken().then(newToken => {
+            this.client = this.createClient(newToken);
+          }, console.error);
+        }
+      },
+    });
   }
 
   private async loadWorkshop(): Promise<{ rows: ProductRow[]; staff: Staff }> {
