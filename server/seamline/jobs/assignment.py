@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.config import Settings
+from seamline.edits import apply_changes
 from seamline.enums import AssigneeType, JobStatus
 from seamline.errors import ApiError, ErrorCode, convert_unique_violation
 from seamline.jobs.models import Job, StatusEvent
@@ -120,8 +121,8 @@ def _set_assignee(job: Job, assignment: Assignment) -> None:
 
 
 def _set_schedule(write: JobWrite, assignment: Assignment) -> None:
-    product = write.product
-    if assignment.due_date or assignment.priority:
-        product.due_date = assignment.due_date or product.due_date
-        product.priority = assignment.priority or product.priority
-        product.version += 1
+    changes = assignment.model_dump(
+        by_alias=False, include={"due_date", "priority"}, exclude_none=True
+    )
+    if changes:
+        apply_changes(write.product, changes)

@@ -2,6 +2,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from seamline.edits import apply_changes
 from seamline.errors import ApiError, ErrorCode, NotFoundError, convert_unique_violation
 from seamline.idempotency import claim_key
 from seamline.orders.models import Order
@@ -33,9 +34,7 @@ async def insert_order(
 async def update_order(session: AsyncSession, order_id: UUID, request: OrderUpdate) -> None:
     order = await _lock_order_exclusively(session, order_id)
     changes = request.dump_changes()
-    for field_name, value in changes.items():
-        setattr(order, field_name, value)
-    order.version += 1
+    apply_changes(order, changes)
     await _flush_order(session, "orderNumber")
     if changes.keys() & PRODUCT_ROW_FIELDS:
         await update_product_rows(session, Product.order_id == order_id)

@@ -5,7 +5,8 @@ from sqlalchemy import Text, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from seamline.errors import ApiError, ErrorCode, NotFoundError
+from seamline.edits import apply_changes
+from seamline.errors import ApiError, ErrorCode
 from seamline.idempotency import claim_key
 from seamline.orders.service import insert_order, lock_order_shared
 from seamline.products.models import Product
@@ -13,7 +14,8 @@ from seamline.products.rows import load_product_row, load_product_rows
 from seamline.products.schemas import ProductCreate, ProductRow, ProductUpdate
 from seamline.products.writes import cancel_products, lock_product, record_row_change
 from seamline.realtime.publisher import publish_product_changes
-from seamline.staff.models import Department, User
+from seamline.staff.edits import check_department_exists
+from seamline.staff.models import User
 
 
 async def create_products(
@@ -24,7 +26,7 @@ async def create_products(
     ids_digest = sha256("\n".join(request.ids).encode()).hexdigest()
     operation = f"create_products:{ids_digest}"
     if not await claim_key(session, user.id, key, operation, resource_id=order_id):
-        await _check_department(session, request.department_id)
+        await check_department_exists(session, request.department_id)
         if request.new_order:
             await insert_order(session, order_id, request.new_order, "newOrder.orderNumber")
         else:
@@ -51,7 +53,7 @@ async def update_product(
 
     removed_from_department_id = None
     if request.department_id and request.department_id != product.department_id:
-        await _check_department(session, request.department_id)
+        await check_department_exists(session, request.department_id)
         if product.has_open_job:
             raise ApiError(
                 ErrorCode.HAS_OPEN_JOBS,
@@ -61,9 +63,7 @@ async def update_product(
             )
         removed_from_department_id = product.department_id
 
-    for field_name, value in request.dump_changes().items():
-        setattr(product, field_name, value)
-    product.version += 1
+    apply_changes(product, request.dump_changes())
     return await record_row_change(session, product, removed_from_department_id)
 
 
@@ -92,11 +92,6 @@ async def cancel_product(
         )
     await cancel_products(session, user, Product.id == product_id, reason)
     return await load_product_row(session, product_id)
-
-
-async def _check_department(session: AsyncSession, department_id: UUID) -> None:
-    if await session.get(Department, department_id) is None:
-        raise NotFoundError("Department", field="departmentId")
 
 
 async def _insert_products(session: AsyncSession, order_id: UUID, request: ProductCreate) -> None:
