@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { createStyles, useTheme } from '../../theme';
@@ -25,6 +25,8 @@ interface Props<Item> extends Omit<ScreenLayoutProps, 'isScrollable'> {
   empty: EmptyStateProps;
   onEndReached?(): void;
   isLoadingMore?: boolean;
+  /** The list scrolls to the top when this changes, such as on a new filter. */
+  scrollResetKey?: string;
   /** Sheets that belong to the screen. */
   children?: ReactNode;
 }
@@ -39,6 +41,7 @@ export default function ListLayout<Item>({
   empty,
   onEndReached,
   isLoadingMore,
+  scrollResetKey,
   isLoading,
   error,
   onRefresh,
@@ -49,6 +52,11 @@ export default function ListLayout<Item>({
   const styles = useStyles();
   const { colors } = useTheme();
   const scrollProps = useScrollProps(Boolean(layoutProps.footer), onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderPlaceholder(): ReactElement {
     if (isLoading) {
@@ -80,6 +88,7 @@ export default function ListLayout<Item>({
   return (
     <ScreenLayout {...layoutProps} isScrollable={false}>
       <FlashList
+        ref={listRef}
         {...scrollProps}
         data={items}
         keyExtractor={getKey}
