@@ -55,7 +55,6 @@ async def _build_push(session: AsyncSession, job_id: UUID) -> AssignmentPush | N
     if not push_tokens:
         return None
     return AssignmentPush(
-        type=OutboxTopic.JOB_ASSIGNED,
         job_id=job_id,
         product_id=rows[0].product_id,
         garment_type=rows[0].garment_type,

@@ -1,10 +1,10 @@
-from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from seamline.notifications.models import NotificationType
-from seamline.schemas import MAX_BATCH_SIZE, ApiModel, RequestModel
+from seamline.schemas import MAX_BATCH_SIZE, ApiModel, RequestModel, Timestamp
 
 
 class Notification(ApiModel):
@@ -19,7 +19,7 @@ class Notification(ApiModel):
     employee_name: str
     read: bool
     handled: bool
-    at: datetime
+    at: Timestamp
 
 
 class MarkReadRequest(RequestModel):
@@ -29,7 +29,7 @@ class MarkReadRequest(RequestModel):
 class AssignmentPush(ApiModel):
     """The body that is posted to PUSH_RELAY_URL."""
 
-    type: str
+    type: Literal["job_assigned"] = "job_assigned"
     job_id: UUID
     product_id: str
     garment_type: str

@@ -12,7 +12,8 @@ from PIL import Image, ImageOps
 from seamline.enums import PhotoSize
 from seamline.errors import ApiError, ErrorCode
 
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# WebP is left out: decoding 50 megapixels of it takes about 800 MB.
+ACCEPTED_FORMATS = ("JPEG", "PNG")
 MAX_MEGAPIXELS = 50
 JPEG_QUALITY = 85
 
@@ -70,7 +71,7 @@ def _open_image(index: int, file: BinaryIO) -> Iterator[Image.Image]:
         raise _build_error(index, f"must have at most {MAX_MEGAPIXELS} megapixels") from None
     # Pillow's decoders raise many unrelated exception types for corrupt data.
     except Exception as error:
-        raise _build_error(index, "must be a complete JPEG, PNG or WebP image") from error
+        raise _build_error(index, "must be a complete JPEG or PNG image") from error
 
 
 def _build_error(index: int, reason: str) -> ApiError:

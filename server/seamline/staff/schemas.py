@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -12,6 +11,7 @@ from seamline.schemas import (
     Name,
     PatchRequest,
     RequestModel,
+    Timestamp,
     VersionedRequest,
     constrain_text,
 )
@@ -87,7 +87,7 @@ class Staff(ApiModel):
 
 class PairingCode(ApiModel):
     code: str
-    expires_at: datetime
+    expires_at: Timestamp
 
 
 class DepartmentCreate(RequestModel):

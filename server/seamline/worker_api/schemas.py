@@ -1,10 +1,10 @@
-from datetime import date, datetime
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
 from seamline.enums import JobStatus, PauseReason, Priority, RejectionReason
 from seamline.products.schemas import Target
-from seamline.schemas import ApiModel, RequestModel, WithoutNul, constrain_text
+from seamline.schemas import ApiModel, RequestModel, Timestamp, WithoutNul, constrain_text
 
 MAX_PUSH_TOKEN_LENGTH = 4096
 
@@ -31,7 +31,7 @@ class PairResult(ApiModel):
 class Rejection(ApiModel):
     comment: str
     reasons: list[RejectionReason]
-    at: datetime
+    at: Timestamp
 
 
 class WorkerJob(ApiModel):
@@ -41,7 +41,7 @@ class WorkerJob(ApiModel):
     version: int
     status: JobStatus
     pause_reason: PauseReason | None
-    assigned_at: datetime
+    assigned_at: Timestamp
     rework_count: int
     team_name: str | None
     product_id: str

@@ -57,7 +57,7 @@ def test_large_photo_is_scaled_down(upload_photo, size, expected_size):
 
 @pytest.mark.parametrize(
     ("mode", "image_format"),
-    [("RGBA", "PNG"), ("P", "PNG"), ("1", "PNG"), ("RGB", "WEBP"), ("CMYK", "JPEG"), ("L", "JPEG")],
+    [("RGBA", "PNG"), ("P", "PNG"), ("1", "PNG"), ("CMYK", "JPEG"), ("L", "JPEG")],
 )
 def test_other_formats_and_colour_modes_are_stored_as_jpeg(upload_photo, mode, image_format):
     content = encode_image(Image.new(mode, (4100, 41)), image_format)
@@ -75,8 +75,8 @@ def test_transparency_becomes_white(upload_photo):
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"not an image", encode_image()[:-40], encode_image(image_format="TIFF")],
-    ids=["empty", "text", "truncated", "tiff"],
+    [b"", b"not an image", encode_image()[:-40], encode_image(image_format="WEBP")],
+    ids=["empty", "text", "truncated", "webp"],
 )
 def test_undecodable_photo_fails_the_whole_form(worker_client, job, photo_directory, content):
     response = post_form(worker_client, job, [encode_image(), content])
