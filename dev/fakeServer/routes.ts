@@ -33,6 +33,7 @@ export function createRoutes(
   workshop: FakeWorkshop,
 ): Record<string, RouteHandler> {
   return {
+    'GET /health': () => ({ status: 'ok' }),
     'POST /auth/code': () => null,
     'POST /auth/verify': ({ body }): SignInResult => {
       if (body.code !== FAKE_SIGN_IN_CODE) {
