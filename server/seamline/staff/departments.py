@@ -3,10 +3,11 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from seamline.edits import apply_changes
 from seamline.errors import ApiError, ErrorCode
 from seamline.locks import lock_staff_exclusively
 from seamline.realtime.publisher import publish_staff_change
-from seamline.staff.edits import apply_changes, lock_record
+from seamline.staff.edits import lock_record
 from seamline.staff.models import Department
 from seamline.staff.schemas import DepartmentCreate, DepartmentUpdate
 

@@ -3,7 +3,7 @@
 Every edit holds the exclusive staff lock, so what it checks stays true until it commits.
 """
 
-from typing import Any, TypeVar
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -24,13 +24,6 @@ async def lock_record(
     if record is None:
         raise NotFoundError(model.__name__)
     return record
-
-
-def apply_changes(record: StaffRecord, changes: dict[str, Any]) -> None:
-    """Merge by field: the last write of each field wins, whatever its `baseVersion`."""
-    for field_name, value in changes.items():
-        setattr(record, field_name, value)
-    record.version += 1
 
 
 async def check_department_exists(session: AsyncSession, department_id: UUID) -> None:

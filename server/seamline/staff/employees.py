@@ -3,10 +3,10 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from seamline.edits import apply_changes
 from seamline.jobs.queries import build_assignee_condition
 from seamline.realtime.publisher import publish_staff_change
 from seamline.staff.edits import (
-    apply_changes,
     check_department_exists,
     check_no_open_jobs,
     lock_record,

@@ -3,12 +3,12 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from seamline.edits import apply_changes
 from seamline.errors import ApiError, ErrorCode
 from seamline.jobs.models import Job
 from seamline.locks import lock_staff_exclusively
 from seamline.realtime.publisher import publish_staff_change, publish_team_change
 from seamline.staff.edits import (
-    apply_changes,
     check_department_exists,
     check_no_open_jobs,
     lock_record,

@@ -5,11 +5,12 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.auth.service import revoke_all_sessions
+from seamline.edits import apply_changes
 from seamline.enums import Role
 from seamline.errors import ApiError, ErrorCode
 from seamline.locks import lock_staff_exclusively
 from seamline.realtime.publisher import publish_access_change, publish_staff_change
-from seamline.staff.edits import apply_changes, check_department_exists, lock_record
+from seamline.staff.edits import check_department_exists, lock_record
 from seamline.staff.models import User
 from seamline.staff.schemas import UserCreate, UserUpdate
 
