@@ -28,15 +28,6 @@ class TailoringForm(Base):
     notes: Mapped[str] = mapped_column(default="")
 
 
-class FormCredit(Base):
-    """The assignee, or an active member of the assigned team, when the form was submitted."""
-
-    __tablename__ = "form_credits"
-
-    form_id: Mapped[UUID] = mapped_column(ForeignKey("tailoring_forms.id"), primary_key=True)
-    employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"), primary_key=True)
-
-
 class Photo(Base):
     __tablename__ = "photos"
     __table_args__ = (UniqueConstraint("form_id", "position"),)

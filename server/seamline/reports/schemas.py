@@ -1,10 +1,10 @@
-from datetime import date, datetime
+from datetime import date
 from uuid import UUID
 
 from pydantic import ValidationInfo, field_validator
 
 from seamline.enums import JobStatus, RejectionReason
-from seamline.schemas import ApiModel, CalendarDate, RequestModel
+from seamline.schemas import ApiModel, CalendarDate, RequestModel, Timestamp
 
 MAX_RANGE_DAYS = 366
 
@@ -72,7 +72,7 @@ class PendingJob(ApiModel):
     department_name: str
     assignee_name: str
     status: JobStatus
-    assigned_at: datetime
+    assigned_at: Timestamp
     due_date: date
     is_overdue: bool
 

@@ -341,18 +341,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("job_id", "attempt", name=op.f("uq_tailoring_forms_job_id_attempt")),
     )
     op.create_table(
-        "form_credits",
-        sa.Column("form_id", sa.Uuid(), nullable=False),
-        sa.Column("employee_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["employee_id"], ["employees.id"], name=op.f("fk_form_credits_employee_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["form_id"], ["tailoring_forms.id"], name=op.f("fk_form_credits_form_id")
-        ),
-        sa.PrimaryKeyConstraint("form_id", "employee_id", name=op.f("pk_form_credits")),
-    )
-    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
