@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Column,
@@ -46,25 +47,28 @@ export default function WorkloadCard({
   return (
     <SectionCard
       title={t('workload.title')}
+      accessory={
+        !notice && (
+          <Row isWrapping style={styles.legend}>
+            <LegendItem
+              label={t('common:status.in_progress')}
+              color={colors.progressIndicator}
+            />
+            <LegendItem
+              label={t('common:status.paused')}
+              color={colors.progressIndicatorPaused}
+            />
+          </Row>
+        )
+      }
       action={
         workloads.length > COLLAPSED_ROW_COUNT ? expansionAction : undefined
       }
     >
-      {notice ? (
+      {notice && (
         <Text variant="bodySmall" tone="secondary">
           {notice}
         </Text>
-      ) : (
-        <Row gap="md" isWrapping>
-          <LegendItem
-            label={t('common:status.in_progress')}
-            color={colors.progressIndicator}
-          />
-          <LegendItem
-            label={t('common:status.paused')}
-            color={colors.progressIndicatorPaused}
-          />
-        </Row>
       )}
       {workloads.length > 0 && (
         <Column>
@@ -91,3 +95,7 @@ export default function WorkloadCard({
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { flex: 1, minWidth: 96, rowGap: 0, paddingLeft: 4 },
+});

@@ -38,6 +38,7 @@ export default memo(function WorkloadRow({
     <Touchable
       aria-label={t('workload.summary', { name, inProgress, paused })}
       onPress={() => onPress(employee.id)}
+      style={styles.row}
     >
       <Row gap="md">
         <Avatar name={employee.name} size={36} />
@@ -67,4 +68,7 @@ export default memo(function WorkloadRow({
   );
 });
 
-const styles = StyleSheet.create({ count: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: 4 },
+  count: { flexShrink: 0 },
+});

@@ -18,7 +18,7 @@ const amina = buildEmployee({ name: 'Amina' });
 const mei = buildEmployee({ name: 'Mei' });
 const yusuf = buildEmployee({ name: 'Yusuf', departmentId: 'shirts' });
 const former = buildEmployee({ name: 'Former', active: false });
-const team = buildTeam({ memberIds: [amina.id, mei.id] });
+const team = buildTeam({ memberIds: [amina.id, mei.id, former.id] });
 const formerTeam = buildTeam({ memberIds: [former.id] });
 const context = {
   today: '2027-01-10',
@@ -127,7 +127,7 @@ test('workloads list the busiest first and include idle active employees', () =>
   expect(listWorkloadTotals([], { employeeId: mei.id })).toEqual([['Mei', 0]]);
 });
 
-test('an inactive employee is listed while a job remains', () => {
+test('an inactive employee is listed while a job needs reassigning', () => {
   const rows = [buildJobRow({ assigneeId: former.id })];
 
   expect(listWorkloadTotals(rows)[0]).toEqual(['Former', 1]);

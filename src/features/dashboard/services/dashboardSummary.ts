@@ -44,19 +44,22 @@ export interface DashboardSummary {
   workloads: EmployeeWorkload[];
 }
 
-/** Lists the active employees that match the filters, and inactive ones who still have a job. */
+/** Lists the active employees that match the filters, and inactive ones with a job that needs reassigning. */
 function listEmployeeWorkloads(
   rows: readonly ProductRow[],
   { departmentId, employeeId, orderId }: ProductFilters,
   staff: StaffDirectory,
+  flaggedRows: readonly ProductRow[],
 ): EmployeeWorkload[] {
+  const flaggedWorkloads = computeWorkloads(flaggedRows, staff);
   const workloads = computeWorkloads(rows, staff);
   return staff.employees
     .filter(
       employee =>
         (!departmentId || employee.departmentId === departmentId) &&
         (!employeeId || employee.id === employeeId) &&
-        (workloads.has(employee.id) || (employee.active && !orderId)),
+        (!orderId || workloads.has(employee.id)) &&
+        (employee.active || flaggedWorkloads.has(employee.id)),
     )
     .map(employee => ({
       employee,
@@ -79,7 +82,7 @@ export function computeDashboardSummary(
     overdue: 0,
     approved: 0,
   };
-  let needsReassigningCount = 0;
+  const flaggedRows = rows.filter(row => needsReassigning(row, staff));
   let oldestCompletedAt: string | null = null;
 
   for (const row of rows) {
@@ -90,7 +93,6 @@ export function computeDashboardSummary(
     }
     counts[status] += 1;
     counts.overdue += Number(isOverdue(row, today));
-    needsReassigningCount += Number(needsReassigning(row, staff));
     const completedAt = status === 'completed' && row.job?.completedAt;
     if (
       completedAt &&
@@ -102,8 +104,8 @@ export function computeDashboardSummary(
 
   return {
     counts,
-    needsReassigningCount,
+    needsReassigningCount: flaggedRows.length,
     oldestCompletedAt,
-    workloads: listEmployeeWorkloads(rows, filters, staff),
+    workloads: listEmployeeWorkloads(rows, filters, staff, flaggedRows),
   };
 }

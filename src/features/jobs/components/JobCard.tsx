@@ -73,9 +73,7 @@ export default memo(function JobCard({
             <SelectionMark role="checkbox" isSelected={isSelected} />
           )}
           <IdTag id={row.id} />
-          {priority !== 'normal' && isOpen(row) && (
-            <PriorityLabel priority={priority} />
-          )}
+          {isOpen(row) && <PriorityLabel priority={priority} />}
         </Row>
         <StatusBadge status={status} />
       </Row>
@@ -87,15 +85,19 @@ export default memo(function JobCard({
         </Text>
       </Text>
       <Row justify="space-between" isWrapping>
-        <IconLabel
-          icon={job ? ASSIGNEE_ICONS[job.assigneeType] : 'account-off-outline'}
-          label={
-            job
-              ? (getAssigneeName(staff, job) ?? t('card.formerAssignee'))
-              : t('card.noAssignee')
-          }
-          numberOfLines={1}
-        />
+        <Row style={styles.assignee}>
+          <IconLabel
+            icon={
+              job ? ASSIGNEE_ICONS[job.assigneeType] : 'account-off-outline'
+            }
+            label={
+              job
+                ? (getAssigneeName(staff, job) ?? t('card.formerAssignee'))
+                : t('card.noAssignee')
+            }
+            numberOfLines={1}
+          />
+        </Row>
         <IconLabel
           icon={isLate ? 'alert-circle-outline' : 'calendar-blank-outline'}
           label={(isOpen(row) ? formatDueLabel : formatShortDate)(
@@ -129,4 +131,8 @@ export default memo(function JobCard({
   );
 });
 
-const styles = StyleSheet.create({ unselectable: { opacity: 0.55 } });
+const styles = StyleSheet.create({
+  // A long name is cut short instead of pushing the due date to another line.
+  assignee: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
+  unselectable: { opacity: 0.55 },
+});

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   Banner,
   Column,
@@ -22,10 +23,15 @@ import {
 } from '../services/listItems';
 import { useJobListViewModel } from '../viewmodels/useJobListViewModel';
 
+/** Below this window height, divided by the font scale, the search controls scroll with the list. */
+const MIN_HEIGHT_FOR_PINNED_SEARCH = 620;
+
 export default function JobListScreen() {
   const { t } = useTranslation('jobs');
   const model = useJobListViewModel();
   const { criteria, selection, assignSheet, today } = model;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_HEIGHT_FOR_PINNED_SEARCH;
 
   function renderItem(item: ListItem): ReactElement {
     return isSectionHeader(item) ? (
@@ -45,6 +51,25 @@ export default function JobListScreen() {
       />
     );
   }
+
+  const searchControls = (
+    <>
+      <Row>
+        <Column isFlexible>
+          <SearchField
+            label={t('search')}
+            placeholder={t(isShortScreen ? 'shortSearch' : 'search')}
+            value={criteria.queryText}
+            onChangeText={criteria.setQueryText}
+            maxLength={MAXIMUM_QUERY_LENGTH}
+            autoFocus={model.focusesSearch}
+          />
+        </Column>
+        <IconButton {...model.scanAction} variant="tonal" />
+      </Row>
+      <StatusChips status={criteria.status} onChange={criteria.setStatus} />
+    </>
+  );
 
   const header: Pick<
     ComponentProps<typeof ListLayout>,
@@ -69,25 +94,10 @@ export default function JobListScreen() {
     <ListLayout
       {...header}
       isFetching={model.isSyncing}
-      toolbar={
-        <>
-          <Row>
-            <Column isFlexible>
-              <SearchField
-                label={t('search')}
-                value={criteria.queryText}
-                onChangeText={criteria.setQueryText}
-                maxLength={MAXIMUM_QUERY_LENGTH}
-                autoFocus={model.focusesSearch}
-              />
-            </Column>
-            <IconButton {...model.scanAction} variant="tonal" />
-          </Row>
-          <StatusChips status={criteria.status} onChange={criteria.setStatus} />
-        </>
-      }
+      toolbar={!isShortScreen && searchControls}
       listHeader={
         <>
+          {isShortScreen && searchControls}
           <ProductFilterBar
             filters={criteria.filters}
             rows={model.knownRows}

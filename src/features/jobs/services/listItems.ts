@@ -49,13 +49,15 @@ export function buildListItems(
       groups.set(key, { section, rows: [row] });
     }
   }
-  return [...groups].flatMap(([key, group]): ListItem[] => {
+  const items: ListItem[] = [];
+  for (const [key, group] of groups) {
     const isPaged = key === 'approved' || key === 'cancelled';
-    const header = {
+    items.push({
       key: `section:${key}`,
       section: group.section,
       rowCount: isPaged && hasNextPage ? null : group.rows.length,
-    };
-    return [header, ...group.rows];
-  });
+    });
+    group.rows.forEach(row => items.push(row));
+  }
+  return items;
 }

@@ -77,10 +77,14 @@ export function useSelection({
       if (!isSelecting) {
         return undefined;
       }
-      return BackHandler.addEventListener('hardwareBackPress', () => {
-        stop();
-        return true;
-      }).remove;
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          stop();
+          return true;
+        },
+      );
+      return () => subscription.remove();
     }, [isSelecting, stop]),
   );
 

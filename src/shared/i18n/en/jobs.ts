@@ -4,6 +4,7 @@ export default {
   garmentCount_other: '{{count}} garments',
   partialGarmentCount: '{{count}}+ garments',
   search: 'Product, order or customer',
+  shortSearch: 'ID, order, customer',
   scan: 'Scan',
   addProduct: 'Add product',
   statusFilter: {
