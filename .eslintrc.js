@@ -103,7 +103,7 @@ const COLOR_LITERAL_SYNTAX = [
 ].map(selector => ({ selector, message: 'Take colours from the theme.' }));
 
 const TEXT_ATTRIBUTE =
-  'JSXAttribute[name.name=/(description|hint|label|message|placeholder|title)$/i]';
+  'JSXAttribute[name.name=/(description|hint|label|message|placeholder|title)$/i][name.name!="enterKeyHint"]';
 const TEXT_CONTAINER = `:matches(JSXElement, JSXFragment, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
 // Punctuation, digits and symbols need no translation.
 const WORD_LITERAL = `Literal[raw=/^['"]/][value=/[a-z]/i]`;
