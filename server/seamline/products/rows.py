@@ -12,7 +12,7 @@ from seamline.products.schemas import ProductRow
 _TIMESTAMP_FORMAT = """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'"""
 
 # A `ProductRow`. Unlike joins, the subqueries never make the planner scan all jobs or orders.
-_ROW_JSON = f"""(
+_ROW_JSON_SQL = f"""(
     SELECT to_json(product_row)::text FROM (
         SELECT
             products.id,
@@ -51,8 +51,10 @@ _ROW_JSON = f"""(
     ) AS product_row
 )"""
 
+ROW_JSON = literal_column(_ROW_JSON_SQL, Text).label("row_json")
+
 # Unscoped: every caller adds its own conditions.
-PRODUCT_ROWS = select(literal_column(_ROW_JSON, Text).label("row_json")).select_from(Product)
+PRODUCT_ROWS = select(ROW_JSON).select_from(Product)
 
 _ROW_BY_ID = PRODUCT_ROWS.where(Product.id == bindparam("product_id"))
 

@@ -2,17 +2,25 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.clock import get_current_time
 from seamline.errors import NotFoundError
 from seamline.products.models import IS_OPEN, ROW_VERSION_SEQUENCE, Product
-from seamline.products.rows import build_ids_condition, load_product_row
+from seamline.products.rows import ROW_JSON, build_ids_condition
 from seamline.products.schemas import ProductRow
 from seamline.realtime.publisher import publish_product_changes
 from seamline.scope import build_scope_condition
 from seamline.staff.models import User
+
+_RAISE_ROW_VERSION = (
+    update(Product)
+    .where(Product.id == bindparam("product_id"))
+    .values(row_version=ROW_VERSION_SEQUENCE.next_value())
+    .returning(ROW_JSON)
+    .execution_options(synchronize_session=False)
+)
 
 
 async def lock_product(session: AsyncSession, user: User, product_id: str) -> Product:
@@ -31,10 +39,9 @@ async def record_row_change(
     session: AsyncSession, product: Product, removed_from_department_id: UUID | None = None
 ) -> ProductRow:
     """Raise the row version of the locked `product`, publish the change and return the new row."""
-    product.row_version = ROW_VERSION_SEQUENCE.next_value()
-    row = await load_product_row(session, product.id)
+    result = await session.scalars(_RAISE_ROW_VERSION, {"product_id": product.id})
     await publish_product_changes(session, [product.id], removed_from_department_id)
-    return row
+    return ProductRow.model_validate_json(result.one())
 
 
 async def update_product_rows(
