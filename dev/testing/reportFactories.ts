@@ -45,7 +45,7 @@ export function buildPendingJob(fields: Partial<PendingJob> = {}): PendingJob {
     departmentName: 'Suits',
     assigneeName: 'Amina Diallo',
     status: 'completed',
-    assignedAt: '2026-12-02T08:30:00.250000Z',
+    assignedAt: '2026-12-02T08:30:00.250Z',
     dueDate: '2026-12-09',
     isOverdue: true,
     ...fields,

@@ -33,11 +33,12 @@ export default function EmployeeTable({ type, report }: Props) {
   const columns: TableColumn<EmployeeFigures>[] = [
     {
       title: t('table.employee'),
-      flex: 1.7,
+      flex: 1.5,
       renderCell: row => row.employeeName,
     },
     ...columnKeysByType[type].map((key, index, keys) => ({
       title: t(`table.${key}`),
+      flex: 1.1,
       isNumeric: true,
       isBold: index === keys.length - 1,
       renderCell: formatterByColumn[key],

@@ -77,7 +77,7 @@ function buildPendingRecords({ rows, asOfDate }: PendingReport): CsvRecord[] {
     department: row.departmentName,
     assignee: row.assigneeName,
     status: i18n.t(`status.${row.status}`),
-    assignedAt: new Date(row.assignedAt).toISOString(),
+    assignedAt: row.assignedAt,
     dueDate: row.dueDate,
     overdue: getCsvText(row.isOverdue ? 'yes' : 'no'),
     asOfDate,

@@ -46,7 +46,7 @@ export default {
     headlineNow: 'Jobs not yet approved',
     headlineAtDate: 'Jobs not approved by the end of {{date}}',
     detail_zero: 'none overdue',
-    detail_other: '{{count}} overdue',
+    detail_other: 'including {{count}} overdue',
     chart: 'Where the work stands',
     table: 'Pending jobs',
   },
