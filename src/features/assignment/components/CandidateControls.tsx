@@ -56,7 +56,9 @@ export default function CandidateControls({ picker }: Props) {
           </Column>
           <Button
             variant="text"
-            label={t(picker.areAllVisibleSelected ? 'selectNone' : 'selectAll')}
+            label={t(
+              picker.areAllVisibleSelected ? 'deselectAll' : 'selectAll',
+            )}
             onPress={picker.toggleAllVisible}
           />
         </Row>

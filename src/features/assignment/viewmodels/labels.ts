@@ -19,6 +19,22 @@ function keepsAssignees({ allocations }: CandidatePicker): boolean {
   );
 }
 
+/** Returns the names of the selected candidates that receive at least one row. */
+function listRecipientNames({
+  selectedCandidates,
+  allocations,
+}: CandidatePicker): string[] {
+  return selectedCandidates
+    .filter((_candidate, index) => allocations[index]?.rows.length)
+    .map(candidate => candidate.name);
+}
+
+/** Lower-cases "Waistcoat" for use inside a sentence, but not "PPE gown" or "Saint Tropez dress". */
+function formatGarmentType(garmentType: string): string {
+  const lowerCase = garmentType.toLowerCase();
+  return garmentType.slice(1) === lowerCase.slice(1) ? lowerCase : garmentType;
+}
+
 export function getTitle(rows: readonly ProductRow[]): string {
   const [row] = rows;
   if (!row) {
@@ -31,7 +47,7 @@ export function getTitle(rows: readonly ProductRow[]): string {
   }
   const newJobKey = row.job ? 'title.newJob' : 'title.assign';
   return t(isReassignment ? 'title.reassign' : newJobKey, {
-    garmentType: row.garmentType,
+    garmentType: formatGarmentType(row.garmentType),
   });
 }
 
@@ -48,9 +64,9 @@ export function getSubmitLabel(
   picker: CandidatePicker,
   requestCount: number,
 ): string {
-  const { selectedCandidates } = picker;
-  const name = selectedCandidates[0]?.name;
-  const isShared = selectedCandidates.length > 1;
+  const names = listRecipientNames(picker);
+  const [name] = names;
+  const isShared = names.length > 1;
   if (name === undefined) {
     return t(PROMPT_KEYS[picker.mode]);
   }
@@ -61,7 +77,7 @@ export function getSubmitLabel(
     return t('submit.update');
   }
   if (isShared) {
-    return t('submit.distribute', { count: selectedCandidates.length });
+    return t('submit.distribute', { count: names.length });
   }
   return t(rows.every(hasActiveJob) ? 'submit.reassign' : 'submit.assign', {
     name,
@@ -76,17 +92,15 @@ export function getConfirmation(
   if (keepsAssignees(picker)) {
     return t('confirmation.updated', { count });
   }
-  const recipients = picker.selectedCandidates.filter(
-    (_candidate, index) => picker.allocations[index]?.rows.length,
-  );
-  if (recipients.length > 1) {
+  const names = listRecipientNames(picker);
+  if (names.length > 1) {
     return t('confirmation.distributed', {
       count,
-      peopleCount: recipients.length,
+      peopleCount: names.length,
     });
   }
-  const name = recipients[0]?.name;
+  const [name = ''] = names;
   return count === 1
-    ? t('confirmation.single', { productId: rows[0]?.id, name })
+    ? t('confirmation.single', { productId: rows[0]?.id ?? '', name })
     : t('confirmation.many', { count, name });
 }

@@ -37,6 +37,8 @@ export interface AssignOptions {
   onClose(): void;
   /** Called before `onClose`, once every department's rows are queued. */
   onAssigned?(): void;
+  /** Called with a department's products when the sheet moves on to the next department. */
+  onDepartmentAssigned?(productIds: string[]): void;
 }
 
 interface Records {
@@ -50,6 +52,7 @@ export function useAssignViewModel({
   rows: liveRows,
   onClose,
   onAssigned,
+  onDepartmentAssigned,
 }: AssignOptions) {
   const { t } = useTranslation('assignment');
   const navigation = useAppNavigation();
@@ -114,6 +117,7 @@ export function useAssignViewModel({
       setAssignedDepartmentIds([...assignedDepartmentIds, group.departmentId]);
       setSchedule({});
       setSnapshot(undefined);
+      onDepartmentAssigned?.(rows.map(row => row.id));
     } else {
       onAssigned?.();
       onClose();

@@ -13,7 +13,7 @@ import { createStyles, MIN_TOUCH_SIZE } from '../../../shared/theme';
 interface Props {
   rows: readonly ProductRow[];
   action?: ButtonAction;
-  onRemove(productId: string): void;
+  onRemove(productIds: string[]): void;
 }
 
 /** Lists the collected garments newest first, so the latest scan is always in view. */
@@ -37,7 +37,7 @@ export default function BatchTags({ rows, action, onRemove }: Props) {
             label={productId}
             accessibilityLabel={t('batch.remove', { productId })}
             trailingIcon="close"
-            onPress={() => onRemove(productId)}
+            onPress={() => onRemove([productId])}
           />
         )}
         ListEmptyComponent={

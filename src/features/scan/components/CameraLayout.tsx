@@ -88,7 +88,7 @@ export default function CameraLayout({ model }: Props) {
           {model.isBatchScan && (
             <BatchTags
               rows={model.batchRows}
-              onRemove={model.removeRow}
+              onRemove={model.removeRows}
               action={manualEntryAction}
             />
           )}

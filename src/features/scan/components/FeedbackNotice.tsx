@@ -30,7 +30,7 @@ interface Props {
 
 export default function FeedbackNotice({ feedback, onCreateProduct }: Props) {
   const { t } = useTranslation('scan');
-  const { kind, productId, garmentType } = feedback;
+  const { kind, productId, garmentType = '' } = feedback;
   return (
     <Notice
       {...APPEARANCES[kind]}

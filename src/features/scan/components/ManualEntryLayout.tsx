@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Grid,
+  IconButton,
   ScreenLayout,
   TextField,
 } from '../../../shared/components';
@@ -25,18 +25,10 @@ export default function ManualEntryLayout({ model }: Props) {
     onPress: model.manualEntry.close,
   } as const;
   const footer = model.isBatchScan ? (
-    <Grid>
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t('manualEntry.add')}
-        onPress={model.submitTypedId}
-      />
-      <AssignBatchButton
-        rowCount={model.batchRows.length}
-        onPress={model.openAssignSheet}
-      />
-    </Grid>
+    <AssignBatchButton
+      rowCount={model.batchRows.length}
+      onPress={model.openAssignSheet}
+    />
   ) : (
     <Button
       icon="magnify"
@@ -51,7 +43,7 @@ export default function ManualEntryLayout({ model }: Props) {
       actions={problem ? [] : [cameraAction]}
       footer={footer}
     >
-      {problem && !model.feedback && (
+      {problem && (
         <Notice
           icon="camera-off-outline"
           tone="paused"
@@ -71,6 +63,15 @@ export default function ManualEntryLayout({ model }: Props) {
         value={model.typedId}
         onChangeText={model.changeTypedId}
         onSubmitEditing={model.submitTypedId}
+        trailing={
+          model.isBatchScan && (
+            <IconButton
+              icon="plus"
+              label={t('manualEntry.add')}
+              onPress={model.submitTypedId}
+            />
+          )
+        }
         autoFocus={!problem}
         autoCapitalize="characters"
         autoCorrect={false}
@@ -85,7 +86,7 @@ export default function ManualEntryLayout({ model }: Props) {
         />
       )}
       {model.isBatchScan && model.batchRows.length > 0 && (
-        <BatchTags rows={model.batchRows} onRemove={model.removeRow} />
+        <BatchTags rows={model.batchRows} onRemove={model.removeRows} />
       )}
     </ScreenLayout>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Text } from '../../../shared/components';
 import { createStyles, useTheme } from '../../../shared/theme';
 
@@ -31,7 +31,7 @@ export default function Viewfinder({ children }: Props) {
       >
         {t('hint')}
       </Text>
-      <View style={styles.overlay}>{children}</View>
+      <ScrollView style={styles.overlay}>{children}</ScrollView>
     </View>
   );
 }
@@ -70,5 +70,6 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     left: spacing.lg,
     right: spacing.lg,
     bottom: spacing.md,
+    maxHeight: '95%',
   },
 }));

@@ -17,6 +17,7 @@ export default function ScanScreen() {
         isOpen={model.assignSheet.isOpen}
         onClose={model.assignSheet.close}
         onAssigned={model.clearBatch}
+        onDepartmentAssigned={model.removeRows}
       />
     </>
   );

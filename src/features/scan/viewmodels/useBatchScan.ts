@@ -14,7 +14,7 @@ export interface BatchScan {
   /** In scan order, with live state and pending changes. */
   rows: readonly ProductRow[];
   addRow(row: ProductRow): FeedbackKind;
-  removeRow(productId: string): void;
+  removeRows(productIds: readonly string[]): void;
   clearRows(): void;
 }
 
@@ -66,8 +66,10 @@ export function useBatchScan(): BatchScan {
       }
       return kind;
     },
-    removeRow: productId =>
-      replaceRows(scannedRowsRef.current.filter(({ id }) => id !== productId)),
+    removeRows: productIds =>
+      replaceRows(
+        scannedRowsRef.current.filter(({ id }) => !productIds.includes(id)),
+      ),
     clearRows: () => replaceRows([]),
   };
 }

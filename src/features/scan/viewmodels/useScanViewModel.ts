@@ -65,12 +65,13 @@ export function useScanViewModel() {
     changeTypedId(text: string) {
       setTypedId(text);
       setIsIdMissing(false);
+      lookup.clearFeedback();
     },
     submitTypedId,
     batchRows: batch.rows,
-    removeRow(productId: string) {
+    removeRows(productIds: readonly string[]) {
       lookup.clearFeedback();
-      batch.removeRow(productId);
+      batch.removeRows(productIds);
     },
     assignSheet,
     openAssignSheet() {

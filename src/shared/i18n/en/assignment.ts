@@ -16,12 +16,11 @@ export default {
   },
   anySkill: 'Any skill',
   search: 'Search by name',
-  distributeHint: 'Whoever has the least work gets the most.',
+  distributeHint: 'The least busy get the most.',
   selectAll: 'Select all',
-  selectNone: 'Select none',
+  deselectAll: 'Deselect all',
   departments: {
-    notice:
-      'These garments are in {{count}} departments. Assign one department at a time.',
+    notice: '{{count}} departments. Assign each in turn.',
     option: '{{name}} · {{count}}',
   },
   candidate: {
@@ -36,7 +35,7 @@ export default {
   },
   dueDate: 'Due date',
   priority: 'Priority',
-  mixedValue: 'Keep each',
+  mixedValue: 'Varies',
   submit: {
     chooseEmployee: 'Choose an employee',
     chooseTeam: 'Choose a team',
