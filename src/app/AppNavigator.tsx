@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { DashboardScreen } from '../features/dashboard';
 import { JobListScreen } from '../features/jobs';
 import { NotificationsScreen } from '../features/notifications';
+import { ProductDetailScreen } from '../features/products';
 import { ReportsScreen } from '../features/reports';
 import { ScanScreen } from '../features/scan';
 import { SettingsScreen } from '../features/settings';
@@ -16,6 +17,7 @@ export default function AppNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="JobList" component={JobListScreen} />
+      <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
       <Stack.Screen name="Reports" component={ReportsScreen} />
       <Stack.Screen name="Scan" component={ScanScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import type { ProductRow } from '../../../shared/api';
+import { Button, Grid } from '../../../shared/components';
+import { hasActiveJob } from '../../../shared/domain';
+import { ChangeCard } from '../../../shared/workshop';
+import { AssignSheet } from '../../assignment';
+import { useJobFooterViewModel } from '../viewmodels/useJobFooterViewModel';
+import PauseReasonSheet from './PauseReasonSheet';
+
+interface Props {
+  row: ProductRow;
+}
+
+/** The job actions that the product's status allows. */
+export default function JobFooter({ row }: Props) {
+  const { t } = useTranslation('products');
+  const model = useJobFooterViewModel(row);
+  const { status, pendingFormId } = model;
+  const isPaused = status === 'paused';
+  if (model.failedChange) {
+    return <ChangeCard change={model.failedChange} />;
+  }
+  return (
+    <>
+      {status === 'unassigned' && (
+        <Button
+          icon="account-plus-outline"
+          label={t('actions.assign')}
+          onPress={model.assignSheet.open}
+        />
+      )}
+      {status === 'in_progress' && (
+        <Button
+          variant="text"
+          icon="comment-text-outline"
+          label={t('actions.pauseWithReason')}
+          onPress={model.reasonSheet.open}
+        />
+      )}
+      {hasActiveJob(row) && (
+        <Grid>
+          {/* One instance for both labels, so that a double tap cannot pause and then resume. */}
+          <Button
+            variant={isPaused ? 'primary' : 'secondary'}
+            icon={isPaused ? 'play-outline' : 'pause'}
+            label={t(isPaused ? 'actions.resume' : 'actions.pause')}
+            onPress={() => (isPaused ? model.resumeJob() : model.pauseJob())}
+          />
+          <Button
+            variant={isPaused ? 'secondary' : 'primary'}
+            icon="account-switch-outline"
+            label={t('actions.reassign')}
+            onPress={model.assignSheet.open}
+          />
+        </Grid>
+      )}
+      {status === 'completed' && pendingFormId && (
+        <Button
+          icon="clipboard-check-outline"
+          label={t('actions.review')}
+          onPress={() => model.openReview(pendingFormId)}
+        />
+      )}
+      {status === 'approved' && (
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('actions.newJob')}
+          onPress={model.assignSheet.open}
+        />
+      )}
+      <AssignSheet
+        rows={[row]}
+        isOpen={model.assignSheet.isOpen}
+        onClose={model.assignSheet.close}
+      />
+      <PauseReasonSheet
+        productId={row.id}
+        isOpen={model.reasonSheet.isOpen}
+        onClose={model.reasonSheet.close}
+        onSelect={model.pauseJob}
+      />
+    </>
+  );
+}
