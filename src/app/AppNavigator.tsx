@@ -5,6 +5,7 @@ import { JobListScreen } from '../features/jobs';
 import { NotificationsScreen } from '../features/notifications';
 import { ProductDetailScreen } from '../features/products';
 import { ReportsScreen } from '../features/reports';
+import { BatchReviewScreen, ReviewScreen } from '../features/review';
 import { ScanScreen } from '../features/scan';
 import { SettingsScreen } from '../features/settings';
 import type { RouteParameters } from '../shared/navigation';
@@ -20,6 +21,8 @@ export default function AppNavigator() {
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
       <Stack.Screen name="Reports" component={ReportsScreen} />
       <Stack.Screen name="Scan" component={ScanScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="BatchReview" component={BatchReviewScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>

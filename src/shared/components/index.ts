@@ -14,6 +14,8 @@ export { default as SelectableRow } from './controls/SelectableRow';
 export { default as SelectionMark } from './controls/SelectionMark';
 export { default as SwitchRow } from './controls/SwitchRow';
 export { useConfirm } from './dialog/ConfirmContext';
+export { useConfirmDiscard } from './dialog/useConfirmDiscard';
+export { useLeaveGuard } from './dialog/useLeaveGuard';
 export { default as Avatar } from './display/Avatar';
 export { default as Badge } from './display/Badge';
 export { default as BarChart, type Bar } from './display/BarChart';

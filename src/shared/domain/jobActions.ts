@@ -19,18 +19,18 @@ export interface Assignment extends Assignee {
   priority?: Priority;
 }
 
+export interface ReviewDraft {
+  comment: string;
+  reasons: RejectionReason[];
+}
+
 export type JobAction =
   | ({ type: 'assign'; previousJobId: string | null } & Assignment)
   | ({ type: 'reassign' } & Assignment)
   | { type: 'pause'; reason?: PauseReason }
   | { type: 'resume' }
   | { type: 'approve'; formId: string; comment?: string }
-  | {
-      type: 'reject';
-      formId: string;
-      comment: string;
-      reasons: RejectionReason[];
-    };
+  | ({ type: 'reject'; formId: string } & ReviewDraft);
 
 export type JobActionType = JobAction['type'];
 

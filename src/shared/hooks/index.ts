@@ -1,4 +1,4 @@
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure, type Disclosure } from './useDisclosure';
 export { useIsLargeText } from './useIsLargeText';
-export { useSinglePress } from './useSinglePress';
+export { DOUBLE_TAP_INTERVAL_MS, useSinglePress } from './useSinglePress';

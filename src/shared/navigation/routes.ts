@@ -4,7 +4,7 @@ import {
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
-import type { ProductFilters, StatusFilter } from '../domain';
+import type { ProductFilters, StatusFilter, ReviewDraft } from '../domain';
 
 /** Routes carry IDs, never records. */
 export type RouteParameters = {
@@ -25,8 +25,8 @@ export type RouteParameters = {
   /** Edits `productId`, or creates products, optionally with `newProductId` or `orderId` filled in. */
   ProductForm:
     { productId?: string; newProductId?: string; orderId?: string } | undefined;
-  /** Shows `formId`, by default the product's form that awaits review. */
-  Review: { productId: string; formId?: string };
+  /** `draft` restores what was typed for a decision that the user undid. */
+  Review: { productId: string; formId: string; draft?: ReviewDraft };
   /** Opens the waiting forms that match the filters, one after another. */
   BatchReview: ProductFilters;
   Notifications: undefined;

@@ -38,6 +38,8 @@ interface Props extends ButtonAction {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Ignores presses without looking disabled, for a brief guard against stray taps. */
+  isLocked?: boolean;
   /** Replaces `label` for screen readers when several buttons share one label. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -51,12 +53,13 @@ export default function Button({
   isCompact = variant === 'text',
   isLoading = false,
   isDisabled = false,
+  isLocked = false,
   accessibilityLabel = label,
   style,
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isLocked, handlePress } = useSinglePress(onPress);
+  const singlePress = useSinglePress(onPress);
   const { background, foreground } = buttonColors[variant];
   const isText = variant === 'text';
   const color = colors[isDisabled ? 'onDisabled' : foreground];
@@ -67,8 +70,8 @@ export default function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading || isLocked}
-      onPress={handlePress}
+      disabled={isDisabled || isLoading || isLocked || singlePress.isLocked}
+      onPress={singlePress.handlePress}
       style={[
         styles.button,
         isCompact && styles.compact,

@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import Column from '../base/Column';
 import Button from '../controls/Button';
-import { useConfirmDiscard } from '../dialog/useConfirmDiscard';
+import { useLeaveGuard } from '../dialog/useLeaveGuard';
 import Banner from '../feedback/Banner';
 import ScreenLayout, { type ScreenLayoutProps } from './ScreenLayout';
 
@@ -29,25 +28,14 @@ export default function FormLayout({
   children,
   ...layoutProps
 }: Props) {
-  const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const runUnguarded = useLeaveGuard(isDirty);
   const [isSubmitting, setIsSubmitting] = useState(false);
-  // `onSubmit` can navigate before the state above has rendered.
-  const isSubmittingRef = useRef(false);
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isSubmittingRef.current || (await confirmDiscard())) {
-      navigation.dispatch(data.action);
-    }
-  });
 
   async function submitForm(): Promise<void> {
-    isSubmittingRef.current = true;
     setIsSubmitting(true);
     try {
-      await onSubmit();
+      await runUnguarded(onSubmit);
     } finally {
-      isSubmittingRef.current = false;
       setIsSubmitting(false);
     }
   }

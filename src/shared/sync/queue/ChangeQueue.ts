@@ -116,6 +116,10 @@ export class ChangeQueue {
   }
 
   private createChange({ row, action }: ChangeRequest): PendingChange | null {
+    if (!this.options.getServerRow(row.id)) {
+      // A long-approved product must be in the working set for its new job to show in lists.
+      this.options.onRow(row);
+    }
     const queued = selectChangesByProductId(this.store.getState()).get(row.id);
     // An earlier change may have been accepted since `row` was rendered.
     const currentRow = applyPendingChanges(

@@ -1,0 +1,2 @@
+export { default as BatchReviewScreen } from './screens/BatchReviewScreen';
+export { default as ReviewScreen } from './screens/ReviewScreen';
