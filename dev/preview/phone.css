@@ -41,6 +41,11 @@ textarea {
   }
 }
 
+/* A browser scrolls a clipped container to a field that gets focus while its sheet slides in. */
+[aria-modal] div:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 .viewfinder {
   position: absolute;
   inset: 0;
