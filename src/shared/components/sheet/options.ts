@@ -12,10 +12,10 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-export function filterOptions<Value>(
-  options: readonly Option<Value>[],
+export function filterOptions<Item extends Option<unknown>>(
+  options: readonly Item[],
   query: string,
-): Option<Value>[] {
+): Item[] {
   const terms = normalizeText(query).split(/\s+/);
   return options.filter(({ label, description = '' }) => {
     const text = normalizeText(`${label} ${description}`);

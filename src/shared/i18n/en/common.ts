@@ -24,6 +24,11 @@ export default {
     message: 'Your saved changes are safe. Start again to carry on.',
     restart: 'Start again',
   },
+  form: {
+    offline: 'Saving needs a connection.',
+    tooLong_one: 'Use at most {{count}} character.',
+    tooLong_other: 'Use at most {{count}} characters.',
+  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

@@ -1,0 +1,3 @@
+export * from './getChangedFields';
+export * from './textSchemas';
+export * from './useSaveForm';

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { i18n } from '../i18n';
+
+/** The server's limit on names and other single-line text. */
+export const MAXIMUM_NAME_LENGTH = 120;
+
+/** Trims `text` and joins its words with single spaces, as the server does with names. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Single-line text that may be empty. */
+export function createShortTextSchema(): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(
+      MAXIMUM_NAME_LENGTH,
+      i18n.t('form.tooLong', { count: MAXIMUM_NAME_LENGTH }),
+    );
+}
+
+export function createNameSchema(requiredMessage: string): z.ZodString {
+  return createShortTextSchema()
+    .overwrite(collapseWhitespace)
+    .min(1, requiredMessage);
+}
