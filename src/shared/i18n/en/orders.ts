@@ -1,1 +1,67 @@
-export default {} as const;
+export default {
+  title: 'Orders',
+  order: 'Order',
+  orderTitle: 'Order {{orderNumber}}',
+  create: 'New order',
+  search: 'Order number or customer',
+  noCustomer: 'No customer reference',
+  empty: {
+    title: 'No orders yet',
+    manager: 'Create an order, then add its products.',
+    supervisor: 'Orders appear here once they have work for your department.',
+    noMatches: 'No orders found',
+    noMatchesMessage: 'Check the order number or the customer’s name.',
+    noOfflineMatches:
+      'Only the orders saved on this phone can be searched while you are offline.',
+  },
+  progress: {
+    approved: '{{approved}} of {{total}} approved',
+    overdue: '{{value}} overdue',
+    unassigned: '{{value}} unassigned',
+    cancelled: '{{value}} cancelled',
+    separator: ', ',
+  },
+  state: {
+    empty: 'No products yet',
+    open: 'Open',
+    finished: 'Finished',
+    cancelled: 'Cancelled',
+  },
+  detail: {
+    edit: 'Edit order',
+    due: 'Due',
+    state: 'Status',
+    progress: 'Progress',
+    ownDepartment: 'These figures cover your department only.',
+    outdated: 'Figures from {{time}}. Later changes are not counted yet.',
+    emptyTitle: 'This order is empty',
+    emptyMessage: 'Add the garments that the customer ordered.',
+    viewGarments: 'View garments',
+    viewCancelled: 'Cancelled garments',
+    assign: 'Assign {{value}} unassigned',
+    addProducts: 'Add products',
+    printLabels: 'Print labels',
+    labelCount_one: '{{count}} label with a QR code',
+    labelCount_other: '{{count}} labels with QR codes',
+  },
+  cancel: {
+    action: 'Cancel order',
+    title: 'Cancel order {{orderNumber}}?',
+    message_one:
+      '{{count}} unfinished garment will be cancelled and leave its tailor’s list. Approved garments stay approved. This cannot be undone.',
+    message_other:
+      '{{count}} unfinished garments will be cancelled and leave the tailors’ lists. Approved garments stay approved. This cannot be undone.',
+    done: 'Order {{orderNumber}} cancelled',
+  },
+  form: {
+    orderNumber: 'Order number',
+    orderNumberRequired: 'Enter the order number.',
+    customerRef: 'Customer reference',
+    customerRefHint: 'Optional. The name that you will search for.',
+    dueDate: 'Due date',
+    dueDateRequired: 'Choose a due date.',
+    dueDateHint: 'Garments already in this order keep their own due dates.',
+    create: 'Create order',
+    saved: 'Order {{orderNumber}} saved',
+  },
+} as const;

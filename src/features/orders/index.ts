@@ -1,0 +1,3 @@
+export { default as OrderDetailScreen } from './screens/OrderDetailScreen';
+export { default as OrderFormScreen } from './screens/OrderFormScreen';
+export { default as OrderListScreen } from './screens/OrderListScreen';
