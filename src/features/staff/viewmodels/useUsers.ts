@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { useApi } from '../../../shared/sync';
+import { useErrorMessage } from '../../../shared/workshop';
+import { getUsersQuery } from '../services/staffQueries';
+
+export function useUsers(isEnabled: boolean) {
+  const getErrorMessage = useErrorMessage();
+  const query = useQuery({ ...getUsersQuery(useApi()), enabled: isEnabled });
+  const refresh = () => query.refetch();
+  return {
+    users: query.data,
+    refresh,
+    loadProps: {
+      isLoading: query.isLoading,
+      isFetching: query.isRefetching,
+      error:
+        isEnabled && query.isLoadingError
+          ? { message: getErrorMessage(query.error), onRetry: refresh }
+          : null,
+    },
+  };
+}
