@@ -85,7 +85,8 @@ export function useDashboardViewModel() {
     hasJobs: rows.some(row => row.job),
     hasEmployees: staff.employees.length > 0,
     canManageStaff,
-    setupStep: canManageStaff ? getSetupStep(rows, staff) : null,
+    setupStep:
+      canManageStaff && sync.isLoaded ? getSetupStep(rows, staff) : null,
     openSetupStep: (step: SetupStep) => navigation.navigate(SETUP_ROUTES[step]),
     openSearch: () => navigation.navigate('JobList', { focusSearch: true }),
     openNotifications: () => navigation.navigate('Notifications'),

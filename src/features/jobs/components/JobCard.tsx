@@ -56,8 +56,7 @@ export default memo(function JobCard({
   const isLate = isOverdue(row, today);
   const isFlagged = needsReassigning(row, staff);
   const pauseReason = status === 'paused' ? job?.pauseReason : null;
-  const isSelecting = isSelected !== undefined;
-  const isSelectable = isSelecting && isAssignable(row);
+  const isSelectable = isSelected !== undefined && isAssignable(row);
 
   return (
     <Card
@@ -65,7 +64,6 @@ export default memo(function JobCard({
       isSelected={isSelectable ? isSelected : undefined}
       onPress={() => onPress(row)}
       onLongPress={() => onLongPress(row)}
-      style={isSelecting && !isSelectable && styles.unselectable}
     >
       <Row justify="space-between" isWrapping>
         <Row>
@@ -134,5 +132,4 @@ export default memo(function JobCard({
 const styles = StyleSheet.create({
   // A long name is cut short instead of pushing the due date to another line.
   assignee: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
-  unselectable: { opacity: 0.55 },
 });

@@ -15,13 +15,15 @@ import {
 export default function ProductFilterBar(props: ProductFilterBarProps) {
   const { t } = useTranslation('jobs');
   const { chips, sheet } = useProductFilterBar(props);
+  const isFiltered = hasFilters(props.filters);
   return (
     <>
-      <ChipRow>
+      {/* Wrapping keeps an active filter from scrolling out of sight. */}
+      <ChipRow isWrapping={isFiltered}>
         {chips.map(chip => (
           <FilterChip key={chip.label} {...chip} />
         ))}
-        {hasFilters(props.filters) && (
+        {isFiltered && (
           <Chip
             icon="close"
             label={t('filters.clear')}

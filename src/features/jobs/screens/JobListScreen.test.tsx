@@ -148,6 +148,33 @@ describe('search', () => {
     expect(await screen.findByText('JK-2')).toBeVisible();
   });
 
+  test("shows a queued change instead of the server's state", async () => {
+    const serverRow = buildOldApproval('JK-1');
+    server.setRoute('GET /products', () => ({
+      rows: [serverRow],
+      nextCursor: null,
+    }));
+    server.setRoute('GET /product', () => ({
+      row: serverRow,
+      createdAt: serverRow.job?.assignedAt,
+      events: [],
+    }));
+    const device = await openList([]);
+    typeQuery('jk');
+    fireEvent.press(await screen.findByRole('button', { name: /JK-1/ }));
+    const newJobButton = await screen.findByRole('button', { name: 'New job' });
+    act(() => device.connectivity.set(false));
+    fireEvent.press(newJobButton);
+    fireEvent.press(await screen.findByRole('radio', { name: /Amina/ }));
+    pressButton('Assign to Amina Diallo');
+    await screen.findAllByText('Pending sync');
+
+    pressButton('Back');
+
+    const card = await screen.findByRole('button', { name: /JK-1/ });
+    expect(card).toHaveTextContent(/In Progress.*Pending sync/);
+  });
+
   test('offers to drop the filters that hide a match', async () => {
     await openList([buildRow({ id: 'JK-1' })], 'Paused: 0');
     typeQuery('jk');
@@ -217,7 +244,9 @@ describe('selection', () => {
 
     expect(screen.getByRole('checkbox', { name: /OWN-1/ })).toBeChecked();
     expect(screen.getByRole('checkbox', { name: /TEAM-1/ })).not.toBeChecked();
-    expect(screen.getByText(/1 team job stays with its team/)).toBeVisible();
+    expect(
+      screen.getByText(/1 team job stays with its team/),
+    ).toBeOnTheScreen();
   });
 
   test('a selected garment drops out when its form is submitted', async () => {

@@ -90,6 +90,14 @@ export function useJobListViewModel() {
   }
 
   function getEmptyState(): EmptyStateProps {
+    if (criteria.status === 'needs_reassigning' && !query) {
+      return {
+        icon: 'check',
+        tone: 'approved',
+        title: t('empty.nothingToReassign'),
+        action: { label: t('empty.showOpen'), onPress: criteria.resetFilters },
+      };
+    }
     const isFiltered = hasFilters(filters) || !criteria.isDefaultStatus;
     if (isFiltered) {
       return {

@@ -46,7 +46,7 @@ export default {
     },
     employee: {
       title: 'Your staff',
-      hint: 'The tailors who take the jobs.',
+      hint: 'No employees yet. Add the tailors who take the jobs.',
       action: 'Add employee',
     },
     product: {

@@ -55,6 +55,7 @@ export default {
     noFilteredResultsHint: 'Nothing matches “{{query}}” with these filters.',
     noMatches: 'No garments here',
     noMatchesHint: 'Nothing matches these filters right now.',
+    nothingToReassign: 'Nothing needs reassigning',
     searchEverything: 'Search everything',
     showOpen: 'Show all open',
   },
