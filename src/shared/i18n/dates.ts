@@ -8,7 +8,7 @@ const DAYS_PER_WEEK = 7;
 const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
 
 const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
+  hour: '2-digit',
   minute: '2-digit',
 });
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
