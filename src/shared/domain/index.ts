@@ -1,6 +1,7 @@
 export * from './digits';
 export * from './filters';
 export * from './jobActions';
+export * from './priorities';
 export * from './productId';
 export * from './roles';
 export * from './staffDirectory';

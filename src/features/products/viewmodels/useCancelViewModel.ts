@@ -14,7 +14,7 @@ const cancellationSchema = z.object({
     .min(1, i18n.t('products:cancellation.reasonRequired'))
     .max(
       MAXIMUM_REASON_LENGTH,
-      i18n.t('products:tooLong', { maximum: MAXIMUM_REASON_LENGTH }),
+      i18n.t('form.tooLong', { count: MAXIMUM_REASON_LENGTH }),
     ),
 });
 

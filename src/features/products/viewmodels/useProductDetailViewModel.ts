@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../shared/api';
-import type { ErrorStateProps } from '../../../shared/components';
 import { useDisclosure } from '../../../shared/hooks';
 import {
   useAppNavigation,
@@ -16,6 +15,7 @@ import {
 import { useErrorMessage } from '../../../shared/workshop';
 import { buildHistory } from '../services/history';
 import { getProductPermissions } from '../services/permissions';
+import { useProductError } from './useProductError';
 
 export interface HistoryNotice {
   message: string;
@@ -29,29 +29,10 @@ export function useProductDetailViewModel() {
   const user = useCurrentUser();
   const staff = useStaff();
   const getErrorMessage = useErrorMessage();
-  const { row, pendingChanges, detailQuery, isNotFound } =
-    useProduct(productId);
+  const product = useProduct(productId);
+  const { row, pendingChanges, detailQuery } = product;
   const { data: detail, error, refetch } = detailQuery;
   const isOffline = !useIsOnline() || hasErrorCode(error, 'unreachable');
-
-  function getScreenError(): ErrorStateProps | null {
-    if (row) {
-      return null;
-    }
-    if (isNotFound) {
-      return {
-        icon: 'magnify-close',
-        ...t('detail.notFound', { returnObjects: true }),
-      };
-    }
-    if (isOffline) {
-      return {
-        icon: 'cloud-off-outline',
-        ...t('detail.unavailableOffline', { returnObjects: true }),
-      };
-    }
-    return error && { message: getErrorMessage(error), onRetry: refetch };
-  }
 
   function getHistoryNotice(): HistoryNotice | null {
     if (detail && detail.row.rowVersion === row?.rowVersion) {
@@ -68,7 +49,7 @@ export function useProductDetailViewModel() {
     return detail ? null : { message: t('history.loading') };
   }
 
-  const screenError = getScreenError();
+  const screenError = useProductError(product);
   return {
     productId,
     row,

@@ -1,6 +1,7 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import {
   getForm,
+  getOrder,
   getProduct,
   getStaff,
   listNotifications,
@@ -57,6 +58,14 @@ export function getProductQuery(client: ApiClient, id: string) {
   return queryOptions({
     queryKey: ['product', id],
     queryFn: async () => (await getProduct({ client, query: { id } })).data,
+  });
+}
+
+export function getOrderQuery(client: ApiClient, orderId: string) {
+  return queryOptions({
+    queryKey: ['order', orderId],
+    queryFn: async () => (await getOrder({ client, path: { orderId } })).data,
+    meta: { dependsOnProducts: true },
   });
 }
 

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import {
+  Banner,
+  Button,
+  Column,
+  FormLayout,
+  FormTextField,
+  Row,
+} from '../../../shared/components';
+import { summarizeIds } from '../services/productIds';
+import { useCreateProductViewModel } from '../viewmodels/useCreateProductViewModel';
+import ProductFields from './ProductFields';
+
+const QUANTITY_WIDTH = 84;
+
+export default function CreateProductForm() {
+  const { t } = useTranslation('products');
+  const { fontScale } = useWindowDimensions();
+  const { form, layoutProps, ids, takenId, openProduct } =
+    useCreateProductViewModel();
+  return (
+    <FormLayout
+      {...layoutProps}
+      title={t('form.createTitle')}
+      submitLabel={t('form.create', { count: Math.max(ids.length, 1) })}
+    >
+      <Column gap="sm">
+        <Row align="flex-start">
+          <Column isFlexible>
+            <FormTextField
+              control={form.control}
+              name="id"
+              label={t('form.id')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          </Column>
+          <Column style={{ width: QUANTITY_WIDTH * fontScale }}>
+            <FormTextField
+              control={form.control}
+              name="quantity"
+              label={t('form.quantity')}
+              keyboardType="number-pad"
+              selectTextOnFocus
+            />
+          </Column>
+        </Row>
+        {takenId ? (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="open-in-app"
+            label={t('form.openProduct', { id: takenId })}
+            onPress={() => openProduct(takenId)}
+          />
+        ) : null}
+        {ids.length > 1 && (
+          <Banner
+            icon="format-list-numbered"
+            message={t('form.idPreview', {
+              count: ids.length,
+              ids: summarizeIds(ids),
+            })}
+          />
+        )}
+      </Column>
+      <ProductFields form={form} />
+    </FormLayout>
+  );
+}
