@@ -13,6 +13,8 @@ export interface ProcessOptions {
   command: string;
   args: string[];
   environment?: NodeJS.ProcessEnv;
+  /** Defaults to the current user. */
+  user?: { uid: number; gid: number };
   /** `start` resolves once this is true. */
   isReady?(): Promise<boolean>;
   onOutput?(name: string, line: string): void;
@@ -33,10 +35,11 @@ export class ManagedProcess {
   }
 
   async start(): Promise<void> {
-    const { name, command, args, environment, isReady } = this.options;
+    const { name, command, args, environment, user, isReady } = this.options;
     const child = spawn(command, args, {
       cwd: PROJECT_DIRECTORY,
       env: environment,
+      ...user,
       stdio: ['ignore', 'pipe', 'pipe'],
     });
     this.child = child;

@@ -34,6 +34,8 @@ export interface StackOptions extends Pick<
   /** Defaults to a free port. */
   apiPort?: number;
   apiProcessCount?: number;
+  /** Of the API and Celery. Defaults to `warning`. */
+  logLevel?: 'info' | 'warning';
   /** Server settings that replace the stack's own. */
   environment?: NodeJS.ProcessEnv;
 }
@@ -94,6 +96,7 @@ async function buildEnvironment(
 /** Creates and migrates the database, then starts the SMTP catcher, the API and Celery with its scheduler. */
 export async function startStack(options: StackOptions): Promise<Stack> {
   const { apiHost = LOOPBACK_HOST, apiProcessCount = 1 } = options;
+  const { logLevel = 'warning' } = options;
   const command = await findServerPython();
   const smtp = new SmtpCatcher();
   const services: { stop(): Promise<void> }[] = [smtp];
@@ -121,7 +124,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
         `--host=${apiHost}`,
         `--port=${apiPort}`,
         `--workers=${apiProcessCount}`,
-        '--log-level=warning',
+        `--log-level=${logLevel}`,
         '--timeout-graceful-shutdown=2',
         // Longer than Node's idle timeout, so the API never closes a connection that is being reused.
         '--timeout-keep-alive=75',
@@ -133,6 +136,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
       name: 'celery',
       args: [
         ...['-m', 'celery', '--app=seamline.celery_app', '--quiet', 'worker'],
+        `--loglevel=${logLevel}`,
         '--pool=solo',
         '--beat',
         `--schedule=${path.join(options.dataDirectory, 'celery-schedule')}`,

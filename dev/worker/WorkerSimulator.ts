@@ -26,7 +26,7 @@ export class WorkerSimulator {
 
   private constructor(
     private readonly serverUrl: string,
-    private readonly token: string,
+    readonly token: string,
   ) {
     this.client = createApiClient({ serverUrl, token });
   }
