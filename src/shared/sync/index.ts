@@ -14,7 +14,5 @@ export * from './hooks/useWorkingSetStatus';
 export * from './hooks/useWorkspace';
 export * from './openWorkspace';
 export type { ChangeRequest } from './queue/ChangeQueue';
-export * from './queue/applyPendingChanges';
-export { selectChangesByProductId } from './queue/queueSlice';
 export * from './queue/types';
 export * from './SessionManager';
