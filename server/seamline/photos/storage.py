@@ -40,7 +40,7 @@ async def store_photos(
 
 def report_storage_failure(error: OSError) -> ApiError:
     """Log `error` for the operator, and return the error for the client."""
-    logger.error("Writing a photo failed: %s", error)
+    logger.error("The photo storage failed: %s", error)
     return ApiError(ErrorCode.UNAVAILABLE, "The photo storage is unavailable.")
 
 

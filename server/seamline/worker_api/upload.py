@@ -13,7 +13,7 @@ from starlette.datastructures import FormData, UploadFile
 from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect
 
-from seamline.body_limit import MAX_PHOTO_COUNT, MAX_PHOTO_MEGABYTES, MEGABYTE
+from seamline.body_limit import MAX_JSON_MEGABYTES, MAX_PHOTO_COUNT, MAX_PHOTO_MEGABYTES, MEGABYTE
 from seamline.errors import ApiError, ErrorCode
 from seamline.forms.schemas import FormSubmission
 from seamline.photos.processing import EncodedPhoto, process_photos
@@ -45,7 +45,7 @@ OPENAPI_REQUEST_BODY: dict[str, Any] = {
 
 
 class _StrictParser(MultiPartParser):
-    """Stops at the first byte past a photo's limit. Files are spooled to disk as they arrive."""
+    """Stops at the first byte past a part's limit. Files are spooled to disk as they arrive."""
 
     _part_size = 0
     _is_complete = False
@@ -56,12 +56,13 @@ class _StrictParser(MultiPartParser):
 
     def on_part_data(self, data: bytes, start: int, end: int) -> None:
         self._part_size += end - start
-        if self._part_size > MAX_PHOTO_MEGABYTES * MEGABYTE:
-            raise ApiError(
-                ErrorCode.PAYLOAD_TOO_LARGE,
-                f"A photo must be at most {MAX_PHOTO_MEGABYTES} MB.",
-                field="photos",
-            )
+        is_file = self._current_part.file is not None
+        field, max_megabytes = (
+            ("photos", MAX_PHOTO_MEGABYTES) if is_file else ("form", MAX_JSON_MEGABYTES)
+        )
+        if self._part_size > max_megabytes * MEGABYTE:
+            message = f"{field}: a part must be at most {max_megabytes} MB"
+            raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message, field=field)
         super().on_part_data(data, start, end)
 
     def on_end(self) -> None:

@@ -101,6 +101,28 @@ def test_photo_over_50_megapixels_is_refused_from_its_header(worker_client, job,
     assert "50 megapixels" in response.json()["message"]
 
 
+def test_photo_with_an_edge_over_65535_pixels_is_refused(worker_client, job):
+    response = post_form(worker_client, job, [encode_image(Image.new("1", (1, 65_536)), "PNG")])
+
+    assert_error(response, 422, "invalid_input", "photos.0")
+    assert "65535 pixels" in response.json()["message"]
+
+
+def test_reduced_photo_has_no_gaps_between_strips(upload_photo):
+    content = encode_image(Image.new("RGBA", (301, 6_001), "black"), "PNG")
+
+    _, brightest_value = Image.open(BytesIO(upload_photo(content))).convert("L").getextrema()
+
+    assert brightest_value < 10
+
+
+def test_form_part_over_1_megabyte_is_refused(worker_client, job):
+    response = post_form(worker_client, job, notes=" " * MEGABYTE)
+
+    assert_error(response, 413, "payload_too_large", "form")
+    assert "1 MB" in response.json()["message"]
+
+
 def test_each_photo_may_have_20_megabytes(worker_client, job):
     content = encode_image().ljust(20 * MEGABYTE, b"\x00")
 
