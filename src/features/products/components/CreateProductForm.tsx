@@ -8,7 +8,6 @@ import {
   FormTextField,
   Row,
 } from '../../../shared/components';
-import { summarizeIds } from '../services/productIds';
 import { useCreateProductViewModel } from '../viewmodels/useCreateProductViewModel';
 import ProductFields from './ProductFields';
 
@@ -50,7 +49,7 @@ export default function CreateProductForm() {
           <Button
             isCompact
             variant="secondary"
-            icon="open-in-app"
+            icon="arrow-right"
             label={t('form.openProduct', { id: takenId })}
             onPress={() => openProduct(takenId)}
           />
@@ -60,7 +59,8 @@ export default function CreateProductForm() {
             icon="format-list-numbered"
             message={t('form.idPreview', {
               count: ids.length,
-              ids: summarizeIds(ids),
+              firstId: ids[0],
+              lastId: ids[ids.length - 1],
             })}
           />
         )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProductRow } from '../../../shared/api';
 import { Button, Grid } from '../../../shared/components';
 import { hasActiveJob } from '../../../shared/domain';
+import { createStyles } from '../../../shared/theme';
 import { ChangeCard } from '../../../shared/workshop';
 import { AssignSheet } from '../../assignment';
 import { useJobFooterViewModel } from '../viewmodels/useJobFooterViewModel';
@@ -14,6 +15,7 @@ interface Props {
 /** The job actions that the product's status allows. */
 export default function JobFooter({ row }: Props) {
   const { t } = useTranslation('products');
+  const styles = useStyles();
   const model = useJobFooterViewModel(row);
   const { status, pendingFormId } = model;
   const isPaused = status === 'paused';
@@ -35,6 +37,7 @@ export default function JobFooter({ row }: Props) {
           icon="comment-text-outline"
           label={t('actions.pauseWithReason')}
           onPress={model.reasonSheet.open}
+          style={styles.reasonButton}
         />
       )}
       {hasActiveJob(row) && (
@@ -48,7 +51,7 @@ export default function JobFooter({ row }: Props) {
           />
           <Button
             variant={isPaused ? 'secondary' : 'primary'}
-            icon="account-switch-outline"
+            icon="swap-horizontal"
             label={t('actions.reassign')}
             onPress={model.assignSheet.open}
           />
@@ -83,3 +86,8 @@ export default function JobFooter({ row }: Props) {
     </>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  // The touch target overlaps the footer's padding and gap, which keeps the footer short.
+  reasonButton: { marginVertical: -spacing.sm },
+}));

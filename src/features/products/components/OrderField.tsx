@@ -11,7 +11,7 @@ import {
   Skeleton,
   Text,
 } from '../../../shared/components';
-import { formatDate } from '../../../shared/i18n';
+import { formatShortDate } from '../../../shared/i18n';
 import { useOrderField } from '../viewmodels/useOrderField';
 import type { ProductForm } from '../viewmodels/useProductForm';
 
@@ -82,7 +82,9 @@ export default function OrderField({ form }: Props) {
             title={order.orderNumber}
             subtitle={[
               order.customerRef,
-              t('form.orderDue', { date: formatDate(order.dueDate) }),
+              t('form.orderDue', {
+                date: formatShortDate(order.dueDate, model.today),
+              }),
             ]
               .filter(Boolean)
               .join(' · ')}

@@ -16,7 +16,7 @@ import { describeEntry } from '../viewmodels/describeEntry';
 const APPEARANCES = {
   created: { tone: 'unassigned', icon: 'hanger' },
   assign: statusAppearance.in_progress,
-  reassign: { tone: 'inProgress', icon: 'account-switch-outline' },
+  reassign: { tone: 'inProgress', icon: 'swap-horizontal' },
   pause: statusAppearance.paused,
   resume: { tone: 'inProgress', icon: 'play-outline' },
   submit: statusAppearance.completed,

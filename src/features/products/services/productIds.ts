@@ -41,10 +41,3 @@ export function buildProductIds(input: string, quantity: number): string[] {
       prefix + String(Number(digits) + index).padStart(digits.length, '0'),
   );
 }
-
-/** "UNI-001, UNI-002 … UNI-120" */
-export function summarizeIds(ids: readonly string[]): string {
-  return ids.length <= 3
-    ? ids.join(', ')
-    : `${ids.slice(0, 2).join(', ')} … ${ids[ids.length - 1]}`;
-}

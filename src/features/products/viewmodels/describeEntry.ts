@@ -30,9 +30,15 @@ function getDetails({
   if (pauseReason) {
     return i18n.t(`pauseReason.${pauseReason}`);
   }
-  return rejectionReasons
-    .map(reason => i18n.t(`rejectionReason.${reason}`))
-    .join(', ');
+  const reasons = rejectionReasons.map(reason =>
+    i18n.t(`rejectionReason.${reason}`),
+  );
+  return reasons.length === 0
+    ? ''
+    : i18n.t('products:history.reasons', {
+        count: reasons.length,
+        reasons: reasons.join(', '),
+      });
 }
 
 export function describeEntry(entry: HistoryEntry): EntryText {

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import type { Order } from '../../../shared/api';
 import { useDebouncedValue, useDisclosure } from '../../../shared/hooks';
-import { useApi } from '../../../shared/sync';
+import { useApi, useToday } from '../../../shared/sync';
 import { useErrorMessage } from '../../../shared/workshop';
 import { getOrderOptionsQuery } from '../services/formQueries';
 import { NEW_ORDER_ID } from '../services/productSchema';
@@ -47,6 +47,7 @@ export function useOrderField({ control, getValues, setValue }: ProductForm) {
     isSheetOpen: sheet.isOpen,
     openSheet: sheet.open,
     closeSheet,
+    today: useToday(),
     query,
     setQuery,
     orders: search.data?.orders ?? [],

@@ -19,15 +19,15 @@ export function useProductForm<Result>(options: Options<Result>) {
     schema: productSchema,
     errorFields: { product_id_taken: 'id', order_number_taken: 'orderNumber' },
   });
-  // A picker takes no focus, so its error can be outside the viewport.
-  const { orderId, departmentId, dueDate } = form.formState.errors;
-  const pickerError =
-    orderId || departmentId || dueDate ? t('form.invalid') : null;
+  // Focus does not scroll these fields' messages into view.
+  const { orderId, departmentId, dueDate, targets } = form.formState.errors;
+  const validationError =
+    orderId || departmentId || dueDate || targets ? t('form.invalid') : null;
   return {
     form,
     layoutProps: {
       ...layoutProps,
-      formError: layoutProps.formError ?? pickerError,
+      formError: layoutProps.formError ?? validationError,
     },
   };
 }
