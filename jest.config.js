@@ -22,6 +22,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/dev/jest/mockNativeLibraries.ts',
   ],
+  setupFilesAfterEnv: ['<rootDir>/dev/jest/configureTestingLibrary.ts'],
   transformIgnorePatterns: [
     `node_modules/(?!${transformedPackages.join('|')})`,
   ],

@@ -26,6 +26,7 @@ export interface PhoneControls {
   getSettings(): PhoneSettings;
   updateSettings(changes: Partial<PhoneSettings>): void;
   setForeground(isForeground: boolean): void;
+  readCacheManifest(): Promise<string | null>;
   isScanning(): boolean;
   scanCode(code: string, frameCount?: number): void;
   emitCameraError(): void;

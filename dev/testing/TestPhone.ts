@@ -15,6 +15,7 @@ import { FakeSignal } from '../fakes/FakeSignal';
 import { FakeStorage } from '../fakes/FakeStorage';
 import { openFakeSocket } from '../fakes/openFakeSocket';
 import { waitUntil } from '../stack/waitUntil';
+import { readCacheManifest } from './readCacheManifest';
 
 function copyStorage(source: FakeStorage): FakeStorage {
   const copy = new FakeStorage();
@@ -83,11 +84,12 @@ export class TestPhone {
 
   /** Passes through the background, which writes the cache. */
   async saveCache(): Promise<void> {
-    const readManifest = (): string | undefined =>
-      [...this.storage.values].find(([key]) => /^cache:[^#]*$/.test(key))?.[1];
-    const previousManifest = readManifest();
+    const previousManifest = await readCacheManifest(this.storage);
     this.appState.set(false);
-    await waitUntil('a cache write', () => readManifest() !== previousManifest);
+    await waitUntil(
+      'a cache write',
+      async () => (await readCacheManifest(this.storage)) !== previousManifest,
+    );
     this.appState.set(true);
   }
 

@@ -29,6 +29,16 @@ export class Phone {
     await this.page.waitForFunction(() => window.phoneControls);
   }
 
+  /** Restarts the app as a phone does: after it has gone to the background and written its cache. */
+  async restartFromBackground(): Promise<void> {
+    const readManifest = () =>
+      this.page.evaluate(() => window.phoneControls.readCacheManifest());
+    const previousManifest = await readManifest();
+    await this.setForeground(false);
+    await expect.poll(readManifest).not.toBe(previousManifest);
+    await this.launch();
+  }
+
   /** Enters the address on the sign-in screen and resolves with the e-mailed code. */
   async requestCode({ email }: Login): Promise<string> {
     await this.resetCodeLimit(email);
@@ -58,6 +68,12 @@ export class Phone {
       scan => window.phoneControls.scanCode(scan.code, scan.frameCount),
       { code, frameCount },
     );
+  }
+
+  /** Resolves once the app has received the form. Call it before the action that fetches the form. */
+  async waitForForm(formId: string): Promise<void> {
+    const response = await this.page.waitForResponse(`**/forms/${formId}`);
+    await response.finished();
   }
 
   async emitCameraError(): Promise<void> {

@@ -10,6 +10,7 @@ import {
   FakeSignal,
   openFakeSocket,
 } from '../../fakes';
+import { readCacheManifest } from '../../testing/readCacheManifest';
 import {
   getOfflineCookieName,
   type PhoneControls,
@@ -44,6 +45,7 @@ export function createBrowserDevice(): {
   const connectivity = new FakeSignal();
   const serverReachability = new FakeSignal();
   const appState = new FakeSignal(!document.hidden);
+  const keyValueStorage = createBrowserStorage('key-value-storage');
   const camera = new FakeCamera();
   const push = new FakePush();
 
@@ -75,7 +77,7 @@ export function createBrowserDevice(): {
   return {
     device: {
       secureStorage: createBrowserStorage('secure-storage'),
-      keyValueStorage: createBrowserStorage('key-value-storage'),
+      keyValueStorage,
       connectivity,
       appState,
       camera: { ...camera, ScannerView },
@@ -94,6 +96,7 @@ export function createBrowserDevice(): {
         applySettings();
       },
       setForeground: appState.set,
+      readCacheManifest: () => readCacheManifest(keyValueStorage),
       isScanning: camera.isScanning.get,
       scanCode: (code, frameCount) => camera.scanCode(code, frameCount),
       emitCameraError: () => camera.emitError(),

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import type { DeviceServices } from '../types';
+import type { DeviceServices, Socket } from '../types';
 import AndroidDatePicker from './AndroidDatePicker';
 import { camera } from './camera';
 import { fileCache } from './fileCache';
@@ -24,6 +24,7 @@ export function createNativeDevice(): DeviceServices {
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     haptics,
     createPushGateway,
-    openSocket: url => new WebSocket(url),
+    // `Socket` declares only the event fields that the app reads.
+    openSocket: url => new WebSocket(url) as Socket,
   };
 }
