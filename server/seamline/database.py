@@ -16,6 +16,9 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase
 
 POOL_SIZE = 10
+# Below the app's 15 s timeout. An overloaded server would otherwise spend its time on requests
+# that their clients have abandoned and sent again.
+POOL_TIMEOUT_SECONDS = 10
 
 CONNECT_ARGUMENTS = {
     "connect_timeout": 5,
@@ -57,6 +60,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         parse_database_url(database_url),
         connect_args=CONNECT_ARGUMENTS,
         pool_size=POOL_SIZE,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         max_overflow=0,
         hide_parameters=True,
     )

@@ -1,4 +1,5 @@
 import json
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from hypothesis import HealthCheck, given, strategies
@@ -7,8 +8,12 @@ from sqlalchemy import event, text
 
 from seamline.body_limit import MEGABYTE
 from seamline.enums import JobStatus
+from seamline.main import create_app
+from tests.api_client import ApiClient
 from tests.assertions import assert_error, read_json
+from tests.concurrency import wait_for_blocked_queries
 from tests.job_requests import get_detail, write_job
+from tests.live_server import run_server
 from tests.product_requests import CHEST_TARGET, create_products, search_ids, update_product
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -170,3 +175,19 @@ def test_query_count_does_not_grow_with_the_rows(app, factory, manager_client, p
         factory.create_job(product, status=JobStatus.COMPLETED)
 
     assert count_queries() == initial_count <= 3
+
+
+def test_request_that_gets_no_connection_in_time_is_unavailable(settings, engine, monkeypatch):
+    monkeypatch.setattr("seamline.database.POOL_SIZE", 1)
+    monkeypatch.setattr("seamline.database.POOL_TIMEOUT_SECONDS", 1)
+    with (
+        run_server(create_app(settings)) as url,
+        ApiClient(url) as client,
+        ThreadPoolExecutor() as executor,
+        engine.connect() as connection,
+    ):
+        connection.execute(text("LOCK TABLE sign_in_codes"))
+        executor.submit(client.post, "/auth/verify", json={"email": "a@b.org", "code": "123456"})
+        wait_for_blocked_queries(engine)
+
+        assert_error(client.get("/health"), 503, "unavailable")
