@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { Priority } from '../../../shared/api';
 import {
   Button,
   DateField,
   Grid,
   SelectField,
 } from '../../../shared/components';
+import { PRIORITIES } from '../../../shared/domain';
 import type { AssignViewModel } from '../viewmodels/useAssignViewModel';
-
-const PRIORITIES: readonly Priority[] = ['low', 'normal', 'high', 'urgent'];
 
 interface Props {
   model: AssignViewModel;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
+import { DeviceEventEmitter } from 'react-native';
 import { FakeServer } from '../../../../dev/fakeServer';
 import {
   buildEmployee,
@@ -26,7 +27,9 @@ afterEach(() => server.stop());
 async function pressElement(role, name) {
   const element = await screen.findByRole(role, { name });
   await waitFor(() => expect(element).toBeEnabled());
-  fireEvent.press(element);
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 async function openSheetForProduct(row, buttonName = 'Assign') {
@@ -80,6 +83,16 @@ describe('one garment', () => {
     fireEvent.changeText(await screen.findByLabelText('Search by name'), '299');
     expect(screen.getAllByRole('radio')).toHaveLength(1);
     expect(screen.getByRole('radio', { name: 'Tailor 299' })).toBeOnTheScreen();
+  });
+
+  test('hides the footer while the keyboard is open', async () => {
+    await openSheetForProduct(buildRow());
+    const findSubmitButton = () =>
+      screen.queryByRole('button', { name: 'Choose an employee' });
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+    expect(findSubmitButton()).toBeNull();
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+    expect(findSubmitButton()).toBeOnTheScreen();
   });
 
   test('cannot reassign to the current assignee', async () => {

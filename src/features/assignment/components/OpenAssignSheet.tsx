@@ -49,7 +49,7 @@ export default function OpenAssignSheet(options: AssignOptions) {
       getKey={candidate => candidate.assigneeId}
       renderItem={renderCandidate}
       empty={<AssignEmptyState model={model} />}
-      footer={isReady && picker.hasCandidates && <AssignFooter model={model} />}
+      footer={isReady && model.isFooterShown && <AssignFooter model={model} />}
     />
   );
 }

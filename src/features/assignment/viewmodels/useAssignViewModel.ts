@@ -28,6 +28,7 @@ import {
 } from './labels';
 import { useCandidatePicker } from './useCandidatePicker';
 import { useFailedProductIds } from './useFailedProductIds';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const NO_ROWS: readonly ProductRow[] = [];
 
@@ -63,6 +64,7 @@ export function useAssignViewModel({
   const jobActions = useJobActions();
   const liveProducts = useProducts();
   const failedProductIds = useFailedProductIds();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [chosenDepartmentId, setChosenDepartmentId] = useState<string>();
   const [assignedDepartmentIds, setAssignedDepartmentIds] = useState<string[]>(
     [],
@@ -138,7 +140,7 @@ export function useAssignViewModel({
     loadError,
     refresh,
     title: getTitle(rows),
-    subtitle: subject ? t('subtitle', { subject }) : undefined,
+    subtitle: picker.hasCandidates ? t('subtitle', { subject }) : subject,
     rows,
     selectedRowCount: selectedRows.length,
     exceedsLimit,
@@ -152,6 +154,8 @@ export function useAssignViewModel({
     departmentName,
     selectDepartment: setChosenDepartmentId,
     picker,
+    // On a small phone, the footer and the keyboard together would cover the search results.
+    isFooterShown: picker.hasCandidates && !isKeyboardVisible,
     dueDate: schedule.dueDate ?? getCommonValue(rows, 'dueDate'),
     priority: schedule.priority ?? getCommonValue(rows, 'priority'),
     updateSchedule: (changes: Schedule) =>

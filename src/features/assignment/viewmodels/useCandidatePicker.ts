@@ -2,6 +2,7 @@ import difference from 'lodash/difference';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { useCallback, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { AssigneeType, ProductRow } from '../../../shared/api';
 import { computeWorkloads } from '../../../shared/domain';
 import { useStaff } from '../../../shared/sync';
@@ -95,8 +96,10 @@ export function useCandidatePicker(
     [isDistributing, rows, selectedCandidates, staff],
   );
   const selectCandidate = useCallback(
-    (id: string) =>
-      setSelectedIds(ids => (isDistributing ? xor(ids, [id]) : [id])),
+    (id: string) => {
+      Keyboard.dismiss();
+      setSelectedIds(ids => (isDistributing ? xor(ids, [id]) : [id]));
+    },
     [isDistributing],
   );
 

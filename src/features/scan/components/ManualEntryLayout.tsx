@@ -58,7 +58,7 @@ export default function ManualEntryLayout({ model }: Props) {
       <ModeControl mode={model.mode} onChange={model.changeMode} />
       <TextField
         label={t('manualEntry.label')}
-        hint={t('manualEntry.hint')}
+        hint={model.feedback ? undefined : t('manualEntry.hint')}
         error={model.isIdMissing ? t('manualEntry.required') : undefined}
         value={model.typedId}
         onChangeText={model.changeTypedId}

@@ -16,7 +16,10 @@ beforeEach(async () => {
 afterEach(() => server.stop());
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 async function openScanScreen() {

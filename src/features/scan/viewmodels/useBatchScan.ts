@@ -36,7 +36,7 @@ export function useBatchScan(): BatchScan {
 
   usePreventRemove(rows.length > 0, async ({ data }) => {
     const isConfirmed = await confirm({
-      title: t('batch.discardTitle', { count: rows.length }),
+      title: t('batch.discardTitle'),
       message: t('batch.discardMessage'),
       confirmLabel: t('batch.discardConfirm'),
       cancelLabel: t('batch.discardCancel'),
