@@ -18,6 +18,8 @@ export default function CreateProductForm() {
   const { fontScale } = useWindowDimensions();
   const { form, layoutProps, ids, takenId, openProduct } =
     useCreateProductViewModel();
+  const [firstId] = ids;
+  const lastId = ids[ids.length - 1];
   return (
     <FormLayout
       {...layoutProps}
@@ -54,13 +56,13 @@ export default function CreateProductForm() {
             onPress={() => openProduct(takenId)}
           />
         ) : null}
-        {ids.length > 1 && (
+        {firstId && lastId && firstId !== lastId && (
           <Banner
             icon="format-list-numbered"
             message={t('form.idPreview', {
               count: ids.length,
-              firstId: ids[0],
-              lastId: ids[ids.length - 1],
+              firstId,
+              lastId,
             })}
           />
         )}

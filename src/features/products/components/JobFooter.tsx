@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import type { ProductRow } from '../../../shared/api';
 import { Button, Grid } from '../../../shared/components';
 import { hasActiveJob } from '../../../shared/domain';
@@ -16,11 +17,17 @@ interface Props {
 export default function JobFooter({ row }: Props) {
   const { t } = useTranslation('products');
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const model = useJobFooterViewModel(row);
   const { status, pendingFormId } = model;
   const isPaused = status === 'paused';
   if (model.failedChange) {
-    return <ChangeCard change={model.failedChange} />;
+    // A long rejection comment or large text must not push the screen's content away.
+    return (
+      <ScrollView style={{ maxHeight: height / 2 }}>
+        <ChangeCard change={model.failedChange} />
+      </ScrollView>
+    );
   }
   return (
     <>

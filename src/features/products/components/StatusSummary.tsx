@@ -34,7 +34,7 @@ export default function StatusSummary({ row }: Props) {
   return (
     <Column gap="md">
       <Row justify="space-between" isWrapping>
-        <Text variant="subtitle" tone="onHeader" numberOfLines={2}>
+        <Text variant="subtitle" tone="onHeader">
           {row.garmentType}
         </Text>
         <Row gap="xs" isWrapping style={styles.badges}>

@@ -160,7 +160,7 @@ export default {
       empty: 'Enter a tolerance, or 0.',
       malformed: 'Enter a number, such as 39.5 or 15 1/2.',
       ambiguousComma:
-        'The comma in {{text}} could mark thousands or decimals. Leave it out, or use a point.',
+        '{{text}} could be thousands or decimals. Use a point or no comma.',
       improperFraction:
         '{{text}} is unclear. Put a space before the fraction, as in 15 1/2.',
       tooPrecise: 'Use at most 4 decimals, or fractions down to sixteenths.',
