@@ -47,7 +47,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     async with (
         open_session_factory(settings.database_url) as app.state.session_factory,
-        run_realtime(settings) as app.state.hub,
+        run_realtime(settings, app.state.session_factory.kw["bind"]) as app.state.hub,
     ):
         yield
 

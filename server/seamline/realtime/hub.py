@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 
 import psycopg
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from seamline.config import Settings
 from seamline.database import SessionFactory, open_session_factory, parse_database_url
@@ -27,8 +28,11 @@ LISTENER_APPLICATION_NAME = "seamline-listener"
 
 
 class Hub:
-    def __init__(self, database_url: str, on_outbox_change: Callable[[], None]) -> None:
+    def __init__(
+        self, database_url: str, request_engine: AsyncEngine, on_outbox_change: Callable[[], None]
+    ) -> None:
         self._database_url = database_url
+        self._request_engine = request_engine
         self._on_outbox_change = on_outbox_change
         self._batch = ChangeBatch()
         self._has_batch = asyncio.Event()
@@ -44,6 +48,8 @@ class Hub:
                 await self._serve_connection()
             except* (psycopg.OperationalError, OperationalError) as errors:
                 logger.warning("Live updates lost the database: %s", errors.exceptions[0])
+                # The pooled connections have broken too, and would fail the next request.
+                await self._request_engine.dispose()
             except* Exception:
                 logger.exception("Live updates failed")
             self.is_listening.clear()
@@ -107,10 +113,10 @@ async def _connect_listener(database_url: str) -> psycopg.AsyncConnection:
 
 
 @asynccontextmanager
-async def run_realtime(settings: Settings) -> AsyncIterator[Hub]:
+async def run_realtime(settings: Settings, request_engine: AsyncEngine) -> AsyncIterator[Hub]:
     """Run the hub, and the outbox dispatcher that it wakes, for the application's lifespan."""
     dispatcher = OutboxDispatcher(settings)
-    hub = Hub(settings.database_url, on_outbox_change=dispatcher.request_delivery)
+    hub = Hub(settings.database_url, request_engine, on_outbox_change=dispatcher.request_delivery)
     async with asyncio.TaskGroup() as task_group:
         tasks = [task_group.create_task(hub.run()), task_group.create_task(dispatcher.run())]
         yield hub

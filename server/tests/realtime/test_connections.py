@@ -12,6 +12,7 @@ from seamline.main import create_app
 from seamline.realtime import client as client_module
 from seamline.realtime import hub, manager_feed, router
 from seamline.realtime.publisher import publish_product_changes
+from tests.api_client import ApiClient
 from tests.assertions import read_json
 from tests.concurrency import wait_until
 from tests.live_server import run_server
@@ -161,6 +162,25 @@ def test_lost_listen_connection_closes_sockets_and_recovers(
     new_socket = subscribe(factory.create_user())
     read_json(admin_client.post("/departments", json={"name": "Coats"}))
     assert receive_message(new_socket) == {"type": "staffChanged"}
+
+
+def test_first_request_after_a_database_restart_succeeds(settings, database):
+    start_time = database.scalar(text("SELECT clock_timestamp()"))
+    app = create_app(settings)
+    with run_server(app) as server_url, ApiClient(server_url) as client:
+        wait_until(app.state.hub.is_listening.is_set)
+        read_json(client.get("/health"))
+
+        database.execute(
+            text(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND backend_start > :start_time"
+            ),
+            {"start_time": start_time},
+        )
+        wait_until(lambda: not app.state.hub.is_listening.is_set())
+
+        read_json(client.get("/health"))
 
 
 def test_failed_delivery_makes_clients_catch_up(factory, subscribe, settings, monkeypatch):
