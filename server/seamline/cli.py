@@ -3,6 +3,7 @@
 import argparse
 import asyncio
 import json
+import os
 import sys
 from collections.abc import Sequence
 from pathlib import Path
@@ -11,11 +12,11 @@ from uuid import uuid4
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
-from seamline.config import DatabaseSettings
+from seamline.config import DatabaseSettings, Settings
 from seamline.database import open_session_factory
 from seamline.enums import Role
 from seamline.main import build_openapi_schema
-from seamline.migrations import upgrade_database
+from seamline.migrations import is_schema_current, upgrade_database
 from seamline.staff import users
 from seamline.staff.schemas import UserCreate, UserUpdate
 
@@ -39,6 +40,9 @@ def _build_parser() -> argparse.ArgumentParser:
     migrate = commands.add_parser("migrate", help="bring the database schema up to date")
     migrate.set_defaults(run_command=_migrate_database)
 
+    check = commands.add_parser("check", help="check the settings and the database schema")
+    check.set_defaults(run_command=_check_installation)
+
     create_admin = commands.add_parser(
         "create-admin", help="create an admin, or make the user with this address an active admin"
     )
@@ -55,6 +59,17 @@ def _build_parser() -> argparse.ArgumentParser:
 def _migrate_database(_: argparse.Namespace) -> None:
     upgrade_database(DatabaseSettings().database_url)
     print("The database is up to date.")
+
+
+def _check_installation(_: argparse.Namespace) -> None:
+    """With several workers, uvicorn replaces one that fails to start instead of exiting."""
+    settings = Settings()
+    directory = settings.photo_directory
+    if not (directory.is_dir() and os.access(directory, os.W_OK)):
+        sys.exit(f"PHOTO_DIRECTORY must be a writable directory: {directory}")
+    if not is_schema_current(settings.database_url):
+        sys.exit("The database schema is not this release's. Has `seamline migrate` run?")
+    print("The settings are valid and the database is up to date.")
 
 
 def _create_admin(arguments: argparse.Namespace) -> None:

@@ -1,4 +1,5 @@
 import json
+import re
 import subprocess
 import sys
 
@@ -13,6 +14,13 @@ from seamline.staff.models import User
 @pytest.fixture
 def database_environment(database_url, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", database_url)
+
+
+@pytest.fixture
+def service_environment(settings, monkeypatch):
+    for name, value in settings.model_dump(exclude_none=True).items():
+        monkeypatch.setenv(name.upper(), str(value))
+    monkeypatch.setenv("JWT_SECRET", settings.jwt_secret.get_secret_value())
 
 
 def list_users(database):
@@ -49,6 +57,30 @@ def test_migrate_keeps_an_up_to_date_database(factory, database):
     main(["migrate"])
 
     assert len(list_users(database)) == 1
+
+
+@pytest.mark.usefixtures("service_environment")
+def test_check_accepts_a_complete_installation(capsys):
+    main(["check"])
+
+    assert "valid" in capsys.readouterr().out
+
+
+@pytest.mark.usefixtures("service_environment")
+@pytest.mark.parametrize("name", ["JWT_SECRET", "PHOTO_DIRECTORY", "WORKSHOP_TIME_ZONE"])
+def test_check_names_an_invalid_setting(monkeypatch, name):
+    monkeypatch.setenv(name, "missing")
+
+    with pytest.raises(SystemExit, match=f"(?i){name}"):
+        main(["check"])
+
+
+@pytest.mark.usefixtures("service_environment")
+def test_check_refuses_a_database_that_is_not_migrated(database_url, monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", re.sub(r"seamline_test_\w+", "postgres", database_url))
+
+    with pytest.raises(SystemExit, match="seamline migrate"):
+        main(["check"])
 
 
 def test_missing_setting_is_named(monkeypatch):
