@@ -65,7 +65,7 @@ export default function OrderActions({ order, model }: Props) {
         title={t('cancel.title', { orderNumber: order.orderNumber })}
         message={t('cancel.message', { count: openCount })}
         confirmLabel={t('cancel.action')}
-        onConfirm={reason => model.cancel(order, reason)}
+        onConfirm={reason => model.submitCancellation(order, reason)}
       />
     </Card>
   );

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../shared/api';
 import {
-  Banner,
   EmptyState,
+  IconLabel,
   SectionCard,
   Text,
 } from '../../../shared/components';
@@ -32,14 +32,6 @@ export default function OrderOverview({ order, model }: Props) {
   }
   return (
     <>
-      {model.isOutdated && (
-        <Banner
-          icon="history"
-          message={t('detail.outdated', {
-            time: formatTimestamp(model.fetchedAtMs),
-          })}
-        />
-      )}
       {counts.total > 0 && (
         <>
           <SectionCard
@@ -51,6 +43,15 @@ export default function OrderOverview({ order, model }: Props) {
             }
           >
             <OrderProgressBar counts={counts} />
+            {model.isOutdated && (
+              <IconLabel
+                icon="history"
+                tone="warning"
+                label={t('detail.outdated', {
+                  time: formatTimestamp(model.fetchedAtMs),
+                })}
+              />
+            )}
             {!model.canManage && (
               <Text variant="bodySmall" tone="muted">
                 {t('detail.ownDepartment')}

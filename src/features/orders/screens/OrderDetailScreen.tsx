@@ -51,7 +51,7 @@ export default function OrderDetailScreen() {
               {
                 icon: 'pencil-outline',
                 label: t('detail.edit'),
-                onPress: model.edit,
+                onPress: model.editOrder,
               },
             ]
           : []

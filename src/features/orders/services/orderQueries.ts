@@ -1,16 +1,15 @@
 import {
   infiniteQueryOptions,
-  queryOptions,
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
 import {
-  getOrder,
   listOrders,
   type ApiClient,
   type Order,
   type OrderPage,
 } from '../../../shared/api';
+import { getOrderQuery } from '../../../shared/sync';
 
 const ORDER_LIST_KEY = ['orders'] as const;
 
@@ -28,14 +27,6 @@ export function getOrderListQuery(client: ApiClient, query = '') {
       dependsOnProducts: true,
       retention: query ? 'transient' : undefined,
     },
-  });
-}
-
-export function getOrderQuery(client: ApiClient, orderId: string) {
-  return queryOptions({
-    queryKey: ['order', orderId],
-    queryFn: async () => (await getOrder({ client, path: { orderId } })).data,
-    meta: { dependsOnProducts: true },
   });
 }
 

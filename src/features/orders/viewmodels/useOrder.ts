@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '../../../shared/api';
-import { useApi } from '../../../shared/sync';
+import { getOrderQuery, useApi } from '../../../shared/sync';
 import { useErrorMessage } from '../../../shared/workshop';
-import { findListedOrder, getOrderQuery } from '../services/orderQueries';
+import { findListedOrder } from '../services/orderQueries';
 
 /** The newest copy of an order that the phone holds. Without `orderId`, nothing is fetched. */
 export function useOrder(orderId = '') {

@@ -44,7 +44,10 @@ export function useOrderDetailViewModel() {
     [rows, orderId],
   );
 
-  async function cancel({ version }: Order, reason: string): Promise<void> {
+  async function submitCancellation(
+    { version }: Order,
+    reason: string,
+  ): Promise<void> {
     const { data } = await cancelOrder({
       client: api,
       path: { orderId },
@@ -64,8 +67,8 @@ export function useOrderDetailViewModel() {
     assignableCount,
     labelSheet: useDisclosure(),
     cancelSheet: useDisclosure(),
-    cancel,
-    edit: () => navigation.navigate('OrderForm', { orderId }),
+    submitCancellation,
+    editOrder: () => navigation.navigate('OrderForm', { orderId }),
     addProducts: () => navigation.push('ProductForm', { orderId }),
     openGarments: (status: StatusFilter) =>
       navigation.push('JobList', { orderId, status }),

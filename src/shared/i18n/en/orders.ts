@@ -14,11 +14,12 @@ export default {
     noOfflineMatches:
       'Only the orders saved on this phone can be searched while you are offline.',
   },
+  // A no-break space keeps each count on the same line as its word.
   progress: {
     approved: '{{approved}} of {{total}} approved',
-    overdue: '{{value}} overdue',
-    unassigned: '{{value}} unassigned',
-    cancelled: '{{value}} cancelled',
+    overdue: '{{value}}\u00a0overdue',
+    unassigned: '{{value}}\u00a0unassigned',
+    cancelled: '{{value}}\u00a0cancelled',
     separator: ', ',
   },
   state: {
@@ -33,7 +34,7 @@ export default {
     state: 'Status',
     progress: 'Progress',
     ownDepartment: 'These figures cover your department only.',
-    outdated: 'Figures from {{time}}. Later changes are not counted yet.',
+    outdated: 'Last updated: {{time}}. Later changes are not counted yet.',
     emptyTitle: 'This order is empty',
     emptyMessage: 'Add the garments that the customer ordered.',
     viewGarments: 'View garments',
