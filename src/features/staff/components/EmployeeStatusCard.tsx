@@ -11,15 +11,15 @@ interface Props {
 export default function EmployeeStatusCard({ employee }: Props) {
   const { t } = useTranslation('staff');
   const activation = useEmployeeActivation(employee);
-  const count = activation.strandedJobCount;
+  const count = activation.reassignmentCount;
   return (
     <ActivationCard
       isActive={employee.active}
       hint={t(
         employee.active ? 'employees.activeHint' : 'employees.inactiveHint',
       )}
-      onDeactivate={activation.deactivate}
-      onReactivate={activation.reactivate}
+      onDeactivate={activation.deactivateEmployee}
+      onReactivate={activation.reactivateEmployee}
     >
       {!employee.active && count > 0 && (
         <Banner

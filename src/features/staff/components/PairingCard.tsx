@@ -39,7 +39,7 @@ export default function PairingCard({ employee }: Props) {
           variant="dangerSecondary"
           icon="link-variant-off"
           label={t('pairing.revoke')}
-          onPress={pairing.revoke}
+          onPress={pairing.revokeAccess}
         />
       )}
       {pairing.issuedCode && (
@@ -47,7 +47,7 @@ export default function PairingCard({ employee }: Props) {
           employeeName={employee.name}
           pairingCode={pairing.issuedCode}
           onClose={pairing.hideCode}
-          onRevoke={pairing.revoke}
+          onRevoke={pairing.revokeAccess}
         />
       )}
     </SectionCard>

@@ -31,7 +31,7 @@ export default function SkillsField({ control, skillsInUse }: Props) {
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="md">
       <TextField
         label={t('skills.label')}
         placeholder={t('skills.placeholder')}

@@ -12,6 +12,7 @@ export default function StaffRow({ entry, onPress }: Props) {
   return (
     <ListRow
       isCard={Boolean(onPress)}
+      hasChevron={false}
       title={label}
       subtitle={description}
       titleAccessory={badge && <Badge {...badge} />}

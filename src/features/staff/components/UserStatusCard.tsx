@@ -15,8 +15,8 @@ export default function UserStatusCard({ user }: Props) {
     <ActivationCard
       isActive={user.active}
       hint={t(user.active ? 'users.activeHint' : 'users.inactiveHint')}
-      onDeactivate={access.deactivate}
-      onReactivate={access.reactivate}
+      onDeactivate={access.deactivateUser}
+      onReactivate={access.reactivateUser}
     >
       {user.active && (
         <Button

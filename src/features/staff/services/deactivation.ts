@@ -11,7 +11,7 @@ import { i18n } from '../../../shared/i18n';
 /** An employee's open jobs, by what becomes of them while the employee is inactive. */
 export interface OpenJobCounts {
   /** Active jobs with no other active assignee; they need reassigning. */
-  stranded: number;
+  needsReassigning: number;
   awaitingReview: number;
   keptByTeam: number;
 }
@@ -21,13 +21,13 @@ export function countOpenJobs(
   staff: StaffDirectory,
   employeeId: string,
 ): OpenJobCounts {
-  const counts = { stranded: 0, awaitingReview: 0, keptByTeam: 0 };
+  const counts = { needsReassigning: 0, awaitingReview: 0, keptByTeam: 0 };
   for (const row of filterRows(rows, { employeeId }, staff)) {
     if (hasActiveJob(row)) {
       const hasOtherAssignee = getAssignedEmployeeIds(staff, row.job).some(
         id => id !== employeeId && staff.employeesById.get(id)?.active,
       );
-      counts[hasOtherAssignee ? 'keptByTeam' : 'stranded'] += 1;
+      counts[hasOtherAssignee ? 'keptByTeam' : 'needsReassigning'] += 1;
     } else if (getProductStatus(row) === 'completed') {
       counts.awaitingReview += 1;
     }
@@ -36,13 +36,15 @@ export function countOpenJobs(
 }
 
 export function describeDeactivation(counts: OpenJobCounts): string {
-  const jobSentences = (['stranded', 'awaitingReview', 'keptByTeam'] as const)
+  const jobSentences = (
+    ['needsReassigning', 'awaitingReview', 'keptByTeam'] as const
+  )
     .filter(name => counts[name] > 0)
     .map(name =>
       i18n.t(`staff:employees.deactivation.${name}`, { count: counts[name] }),
     );
   return [
-    jobSentences.join(' ') || i18n.t('staff:employees.deactivation.noJobs'),
+    jobSentences.join('\n') || i18n.t('staff:employees.deactivation.noJobs'),
     i18n.t('staff:employees.deactivation.consequence'),
-  ].join(' ');
+  ].join('\n');
 }

@@ -5,7 +5,7 @@ import type { Employee } from '../../../shared/api';
 import { filterOptions } from '../../../shared/components';
 import { collapseWhitespace } from '../../../shared/forms';
 
-const MAXIMUM_SUGGESTION_COUNT = 8;
+const MAXIMUM_SUGGESTION_COUNT = 6;
 const SKILL_SEPARATOR_PATTERN = /[,;،、，\n]/;
 
 function getSkillKey(skill: string): string {
@@ -37,7 +37,7 @@ export function suggestSkills(
     .map(({ value }) => value);
 }
 
-/** Appends the comma-separated skills of `text`. A skill in use keeps its spelling, so filters stay whole. */
+/** Appends the comma-separated skills of `text`. A skill in use keeps its spelling, so that the skill filter lists it once. */
 export function addSkills(
   chosenSkills: readonly string[],
   text: string,

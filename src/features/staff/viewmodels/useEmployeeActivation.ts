@@ -39,7 +39,7 @@ export function useEmployeeActivation({ id, name, version }: Employee) {
     });
   }
 
-  async function deactivate(): Promise<void> {
+  async function deactivateEmployee(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('deactivateTitle', { name }),
       message: describeDeactivation(jobCounts),
@@ -48,16 +48,16 @@ export function useEmployeeActivation({ id, name, version }: Employee) {
     });
     if (isConfirmed) {
       await setActive(false);
-      if (jobCounts.stranded > 0 && navigation.isFocused()) {
+      if (jobCounts.needsReassigning > 0 && navigation.isFocused()) {
         startReassigning();
       }
     }
   }
 
   return {
-    strandedJobCount: jobCounts.stranded,
+    reassignmentCount: jobCounts.needsReassigning,
     startReassigning,
-    deactivate: () => runAction(deactivate),
-    reactivate: () => runAction(() => setActive(true)),
+    deactivateEmployee: () => runAction(deactivateEmployee),
+    reactivateEmployee: () => runAction(() => setActive(true)),
   };
 }

@@ -36,7 +36,7 @@ export function usePairing(employee: Employee) {
     setIssuedCode({ ...data, wasPaired: isPaired });
   }
 
-  async function revoke(): Promise<void> {
+  async function revokeAccess(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('pairing.revokeTitle', { name }),
       message: t('pairing.revokeMessage'),
@@ -58,6 +58,6 @@ export function usePairing(employee: Employee) {
     issuedCode,
     hideCode: () => setIssuedCode(null),
     issueCode: () => runAction(issueCode),
-    revoke: () => runAction(revoke),
+    revokeAccess: () => runAction(revokeAccess),
   };
 }

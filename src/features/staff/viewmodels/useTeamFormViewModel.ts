@@ -48,7 +48,7 @@ export function useTeamFormViewModel() {
       hasDepartment: departmentId !== '',
       memberIds: field.value,
       error: fieldState.error?.message,
-      // Sorted like the server's list, so that undoing a tick leaves the form unchanged.
+      // Sorted like the server's list, so that toggling a member twice leaves the form unchanged.
       onToggle: (id: string) => field.onChange(xor(field.value, [id]).sort()),
     },
   };

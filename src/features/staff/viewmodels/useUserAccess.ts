@@ -23,7 +23,7 @@ export function useUserAccess({ id, displayName: name, version }: User) {
     showActiveChanged(name, active);
   }
 
-  async function deactivate(): Promise<void> {
+  async function deactivateUser(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('deactivateTitle', { name }),
       message: t(
@@ -57,8 +57,8 @@ export function useUserAccess({ id, displayName: name, version }: User) {
   }
 
   return {
-    deactivate: () => runAction(deactivate),
-    reactivate: () => runAction(() => setActive(true)),
+    deactivateUser: () => runAction(deactivateUser),
+    reactivateUser: () => runAction(() => setActive(true)),
     signOutAllDevices: () => runAction(signOutAllDevices),
   };
 }
