@@ -31,7 +31,13 @@ export function createApiClient({
     throwOnError: true,
   });
   client.instance.interceptors.response.use(
-    undefined,
+    response => {
+      // axios passes on a body that is not JSON, such as a proxy's page, as text.
+      if (typeof response.data === 'string' && response.data !== '') {
+        throw new ApiError(response.status);
+      }
+      return response;
+    },
     (cause: AxiosError<ErrorBody>) => {
       const { response } = cause;
       if (isCancel(cause)) {

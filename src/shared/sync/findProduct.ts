@@ -8,7 +8,7 @@ export type ProductLookup =
   | { outcome: 'notFound' | 'unavailableOffline'; productId: string };
 
 /**
- * Looks up a scanned or typed ID on the phone, then on the server. `row` is the
+ * Looks up a scanned or typed ID in the working set, then on the server. `row` is the
  * server's state, without pending changes. Rejects if the server fails.
  */
 export async function findProduct(
@@ -17,14 +17,17 @@ export async function findProduct(
 ): Promise<ProductLookup> {
   const productId = normalizeProductId(input);
   const { queryKey } = getProductQuery(api, productId);
-  const row =
-    cache.workingSet.getRow(productId) ??
-    cache.queryClient.getQueryData(queryKey)?.row;
+  const row = cache.workingSet.getRow(productId);
   if (row) {
     return { outcome: 'found', productId, row };
   }
+  // Nothing keeps a viewed row current, so it serves only without a connection.
+  const viewedRow = cache.queryClient.getQueryData(queryKey)?.row;
+  const offlineLookup: ProductLookup = viewedRow
+    ? { outcome: 'found', productId, row: viewedRow }
+    : { outcome: 'unavailableOffline', productId };
   if (!connection.getState().isOnline) {
-    return { outcome: 'unavailableOffline', productId };
+    return offlineLookup;
   }
   try {
     const { data } = await getProduct({
@@ -35,7 +38,7 @@ export async function findProduct(
     return { outcome: 'found', productId: data.row.id, row: data.row };
   } catch (error) {
     if (hasErrorCode(error, 'unreachable')) {
-      return { outcome: 'unavailableOffline', productId };
+      return offlineLookup;
     }
     // A code that is no valid ID, such as a long web address, names no product either.
     if (

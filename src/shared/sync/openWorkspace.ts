@@ -124,8 +124,13 @@ export async function openWorkspace({
     queryClient: cache.queryClient,
     storage,
     key: getCacheKey(session),
-    beforeSave: () => cache.evict(),
+    beforeSave() {
+      cache.evict();
+      const rows = queue.getUnsavedRows();
+      return () => queue.releaseRows(rows);
+    },
   });
+  cache.workingSet.update({ rows: queue.getUnsavedRows(), removedIds: [] });
   if (!persistedCache.wasRestored) {
     // Any files were fetched by another user or with another scope.
     await Promise.allSettled([removeCachedFiles(device.files)]);
@@ -167,11 +172,13 @@ export async function openWorkspace({
     },
     async clearCache() {
       cache.reset();
-      await Promise.all([
-        persistedCache.save(),
-        removeCachedFiles(device.files),
-      ]);
-      connection.reconnect();
+      try {
+        // The files go first, because a full disk has no room for the write.
+        await removeCachedFiles(device.files);
+        await persistedCache.save();
+      } finally {
+        connection.reconnect();
+      }
     },
     close() {
       isActive = false;
@@ -180,6 +187,7 @@ export async function openWorkspace({
       queue.close();
       persistedCache.close();
       cache.close();
+      files.close();
     },
   };
 }

@@ -1,5 +1,6 @@
 import { waitUntil } from '../../../../dev/stack/waitUntil';
 import { SyncTestContext } from '../../../../dev/testing/SyncTestContext';
+import { getProductQuery } from '../cache/queries';
 import { findProduct } from '../findProduct';
 
 let context: SyncTestContext;
@@ -126,4 +127,45 @@ test('a product that the phone never showed is found offline, however it is type
   );
 
   expect(lookup).toMatchObject({ outcome: 'found', row });
+});
+
+describe('a viewed product that has left the working set', () => {
+  async function startPhoneAfterRemoval() {
+    const row = context.addUnassignedProduct();
+    const phone = await context.startPhone();
+    const { api, cache, connection } = phone.workspace;
+    await cache.queryClient.fetchQuery(getProductQuery(api, row.id));
+    context.workshop.rows.delete(row.id);
+    connection.reconnect();
+    await phone.waitUntilLive();
+    return { phone, row };
+  }
+
+  test('is looked up on the server', async () => {
+    const { phone, row } = await startPhoneAfterRemoval();
+
+    expect(await findProduct(phone.workspace, row.id)).toMatchObject({
+      outcome: 'notFound',
+    });
+  });
+
+  test('is found in the cache if the server is unreachable', async () => {
+    const { phone, row } = await startPhoneAfterRemoval();
+    context.server.fault = 'networkFailure';
+
+    expect(await findProduct(phone.workspace, row.id)).toMatchObject({ row });
+  });
+});
+
+test("a proxy's page with status 200 does not replace cached data", async () => {
+  const phone = await context.startPhone();
+  const { cache, connection } = phone.workspace;
+  context.server.setRoute('GET /staff', () => '<html>Maintenance</html>');
+
+  connection.reconnect();
+  await waitUntil('the catch-up', () => !connection.getState().isSyncing);
+
+  expect(cache.queryClient.getQueryData(['staff'])).toEqual(
+    context.workshop.staff,
+  );
 });

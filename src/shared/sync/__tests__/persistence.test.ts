@@ -4,6 +4,7 @@ import { SyncTestContext } from '../../../../dev/testing/SyncTestContext';
 import { MAXIMUM_RECENT_QUERY_COUNT } from '../cache/evictQueries';
 import { getProductQuery } from '../cache/queries';
 import { MAXIMUM_PHOTO_CACHE_BYTES } from '../cache/ServerFiles';
+import { ChunkedStorage } from '../storage/ChunkedStorage';
 import { getQueueKey } from '../storage/storageKeys';
 
 let context: SyncTestContext;
@@ -186,4 +187,67 @@ test('the photo cache drops its oldest photos beyond its size', async () => {
   await waitUntil('the eviction', () => phone.files.filesByPath.size === 2);
 
   expect([...phone.files.filesByPath.keys()]).toEqual(['photos/3', 'photos/2']);
+});
+
+describe('after a change is accepted and before the cache is written', () => {
+  async function startPhoneWithAcceptedChange() {
+    const { id } = context.addProductInProgress();
+    const phone = await context.startPhone();
+    await phone.saveCache();
+    phone.storage.failsWrites = key => key.startsWith('cache:');
+    await phone.act(id, { type: 'pause' });
+    await waitUntil('the stored dequeue', async () => {
+      const queue = await readStoredQueue(phone);
+      return queue.changes.length === 0;
+    });
+    phone.connectivity.set(false);
+    phone.storage.failsWrites = false;
+    return { phone, id };
+  }
+
+  function readStoredQueue(phone) {
+    return new ChunkedStorage(phone.storage)
+      .getItem(getQueueKey(context.session))
+      .catch(() => readStoredQueue(phone));
+  }
+
+  test('a kill does not bring back the earlier state', async () => {
+    const { phone, id } = await startPhoneWithAcceptedChange();
+
+    await phone.restart();
+
+    expect(phone.getShownRow(id).job.status).toBe('paused');
+  });
+
+  test('the cache write removes the row from the queue', async () => {
+    const { phone } = await startPhoneWithAcceptedChange();
+
+    await phone.saveCache();
+
+    expect(phone.queueState.unsavedRows).toEqual([]);
+  });
+
+  test('sign-out leaves no record on disk', async () => {
+    const { phone, id } = await startPhoneWithAcceptedChange();
+
+    await phone.manager.signOut();
+
+    await expect(
+      waitUntil(
+        'the last queue write',
+        () => ![...phone.storage.values.values()].join().includes(id),
+      ),
+    ).resolves.toBe(true);
+  });
+});
+
+test('the working set is fetched again even if clearing the cache fails', async () => {
+  const row = context.addUnassignedProduct();
+  const phone = await context.startPhone();
+  jest.spyOn(phone.files, 'remove').mockRejectedValue(new Error('EIO'));
+
+  await expect(phone.workspace.clearCache()).rejects.toThrow('EIO');
+  await phone.waitUntilLive();
+
+  expect(phone.workspace.cache.workingSet.getRows()).toEqual([row]);
 });

@@ -172,3 +172,29 @@ describe('with an undo window', () => {
     expect(await phone.workspace.queue.undo(change.id)).toBe(false);
   });
 });
+
+test('an action applies to a row that is newer than the working set', async () => {
+  const { id } = context.addProductInProgress();
+  const phone = await context.startOfflinePhone();
+  const row = context.workshop.actElsewhere(id, { type: 'pause' });
+
+  await phone.workspace.queue.enqueue([{ row, action: { type: 'resume' } }]);
+  phone.connectivity.set(true);
+  await phone.waitUntilQueueIsEmpty();
+
+  expect(context.listWrittenActions()).toEqual(['pause', 'resume']);
+});
+
+test('a pending change stays out of the cache when its product has left the working set', async () => {
+  const { id } = context.addUnassignedProduct();
+  const phone = await context.startOfflinePhone();
+  const { cache, queue } = phone.workspace;
+  await phone.act(id, ASSIGN);
+  const row = phone.getShownRow(id);
+  cache.updateRows([], [id]);
+
+  await queue.enqueue([{ row, action: { type: 'pause' } }]);
+
+  expect(cache.workingSet.getRow(id)).toBeUndefined();
+  expect(phone.queueState.changes).toHaveLength(2);
+});

@@ -1,6 +1,7 @@
 import { waitUntil } from '../../../../dev/stack/waitUntil';
 import { buildUser, DEPARTMENT } from '../../../../dev/testing/factories';
 import { SyncTestContext } from '../../../../dev/testing/SyncTestContext';
+import { QueueWriteError } from '../queue/ChangeQueue';
 
 let context: SyncTestContext;
 
@@ -111,4 +112,28 @@ test('a change of role clears the cache and keeps the queue', async () => {
 
   expect(listCachedData(phone).join()).not.toMatch(/manager|photos|exports/);
   expect(context.listWrittenActions()).toEqual(['pause']);
+});
+
+test('a download that ends after sign-out leaves no file', async () => {
+  const phone = await context.startPhone();
+  const { files } = phone.workspace;
+  context.server.setRoute('GET /photos/*', async () => {
+    await phone.manager.signOut();
+    return 'photo';
+  });
+
+  await Promise.allSettled([files.getPhotoUri('front', 'full')]);
+
+  expect(listCachedData(phone)).toEqual([]);
+});
+
+test('a change made as the session ends is not reported as saved', async () => {
+  const row = context.addProductInProgress();
+  const phone = await context.startPhone();
+  const { queue } = phone.workspace;
+  await phone.manager.signOut();
+
+  const enqueued = queue.enqueue([{ row, action: { type: 'pause' } }]);
+
+  await expect(enqueued).rejects.toThrow(QueueWriteError);
 });

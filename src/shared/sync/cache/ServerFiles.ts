@@ -15,6 +15,7 @@ export async function removeCachedFiles(files: FileCache): Promise<void> {
 /** Files downloaded from the server with the session's token. */
 export class ServerFiles {
   private readonly downloads = new Map<string, Promise<string>>();
+  private isClosed = false;
 
   constructor(
     private readonly files: FileCache,
@@ -56,11 +57,19 @@ export class ServerFiles {
     }
   }
 
+  /** Makes the downloads under way drop their files, which would outlive a sign-out. */
+  close(): void {
+    this.isClosed = true;
+  }
+
   private async startDownload(path: string, route: string): Promise<string> {
     const { serverUrl, token } = this.session;
     const status = await this.files
       .download(path, serverUrl + route, getAuthorizationHeaders(token))
       .catch(() => null);
+    if (this.isClosed) {
+      await this.files.remove(path);
+    }
     const uri = status === 200 ? await this.files.getUri(path) : null;
     if (uri === null) {
       throw new ApiError(status);

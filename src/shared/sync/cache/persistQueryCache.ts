@@ -5,7 +5,6 @@ import {
   type DehydratedState,
   type QueryClient,
 } from '@tanstack/react-query';
-import throttle from 'lodash/throttle';
 import type { ChunkedStorage } from '../storage/ChunkedStorage';
 import {
   openPersistedStore,
@@ -59,7 +58,8 @@ interface Options {
   queryClient: QueryClient;
   storage: ChunkedStorage;
   key: string;
-  beforeSave(): void;
+  /** Returns the function to call once that snapshot is on disk. */
+  beforeSave(): () => void;
 }
 
 /** Restores `queryClient` from storage and saves it after changes. An unreadable cache starts empty. */
@@ -79,33 +79,38 @@ export async function persistQueryCache({
   const { queries } = persisted.store.getState();
   hydrate(queryClient, { queries, mutations: [] });
 
-  const takeSnapshot = (): void => {
-    beforeSave();
+  let saveTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  async function save(): Promise<void> {
+    clearTimeout(saveTimeoutId);
+    saveTimeoutId = undefined;
+    const afterSave = beforeSave();
     persisted.store.dispatch(cacheSaved(createSnapshot(queryClient)));
-  };
-  const scheduleSnapshot = throttle(takeSnapshot, SAVE_INTERVAL_MS, {
-    leading: false,
-  });
+    await persisted.flush();
+    afterSave();
+  }
+
+  // After a failure, the next change tries again.
+  const trySave = (): Promise<void> => save().catch(() => {});
+
   const unsubscribe = queryClient.getQueryCache().subscribe(event => {
     if (
       event.type === 'updated' &&
       event.action.type === 'success' &&
       event.query.meta?.retention !== 'transient'
     ) {
-      scheduleSnapshot();
+      saveTimeoutId ??= setTimeout(trySave, SAVE_INTERVAL_MS);
     }
   });
 
   return {
     wasRestored: queries.length > 0,
-    save() {
-      scheduleSnapshot.cancel();
-      takeSnapshot();
-      return persisted.flush();
-    },
+    save,
     close() {
       unsubscribe();
-      scheduleSnapshot.flush();
+      if (saveTimeoutId !== undefined) {
+        trySave();
+      }
       persisted.close();
     },
   };

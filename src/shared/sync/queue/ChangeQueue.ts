@@ -109,23 +109,34 @@ export class ChangeQueue {
     this.sender.sendReadyChanges();
   }
 
+  getUnsavedRows(): ProductRow[] {
+    return this.store.getState().unsavedRows;
+  }
+
+  releaseRows(rows: ProductRow[]): void {
+    if (rows.length > 0) {
+      this.store.dispatch(queueActions.rowsReleased(rows));
+    }
+  }
+
   /** Call it once `canSend` is false. */
   close(): void {
+    // The stored queue outlives a sign-out or a change of scope; records must not.
+    this.releaseRows(this.getUnsavedRows());
     this.sender.releaseTimedHolds();
     this.persisted.close();
   }
 
   private createChange({ row, action }: ChangeRequest): PendingChange | null {
-    if (!this.options.getServerRow(row.id)) {
-      // A long-approved product must be in the working set for its new job to show in lists.
-      this.options.onRow(row);
-    }
     const queued = selectChangesByProductId(this.store.getState()).get(row.id);
     // An earlier change may have been accepted since `row` was rendered.
-    const currentRow = applyPendingChanges(
-      this.options.getServerRow(row.id) ?? row,
-      queued,
-    );
+    const cachedRow = this.options.getServerRow(row.id);
+    const isCached = cachedRow && cachedRow.rowVersion >= row.rowVersion;
+    if (!isCached && !queued) {
+      // Lists show a change only on a working-set row. Without `queued`, `row` is the server's state.
+      this.options.onRow(row);
+    }
+    const currentRow = applyPendingChanges(isCached ? cachedRow : row, queued);
     const createsJob = action.type === 'assign';
     const change: PendingChange = {
       id: createUuid(),

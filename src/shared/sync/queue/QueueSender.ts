@@ -90,7 +90,7 @@ export class QueueSender {
     this.inFlightIds.add(change.id);
     try {
       const { data } = await sendChange(this.options.api, change);
-      this.options.onRow(data.row);
+      this.storeRow(data.row);
       this.store.dispatch(
         queueActions.changeAccepted({ change, jobVersion: data.jobVersion }),
       );
@@ -103,6 +103,11 @@ export class QueueSender {
     }
     this.inFlightIds.delete(change.id);
     this.sendReadyChanges();
+  }
+
+  private storeRow(row: ProductRow): void {
+    this.options.onRow(row);
+    this.store.dispatch(queueActions.rowReceived(row));
   }
 
   private handleFailure(change: PendingChange, error: ApiError): void {
@@ -124,7 +129,7 @@ export class QueueSender {
     current: ProductRow | null,
   ): void {
     if (current) {
-      this.options.onRow(current);
+      this.storeRow(current);
     }
     this.store.dispatch(
       queueActions.changeConflicted({

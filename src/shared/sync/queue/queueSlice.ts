@@ -1,9 +1,11 @@
 import {
   createSelector,
   createSlice,
+  original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { FailureCode } from '../../api';
+import difference from 'lodash/difference';
+import type { FailureCode, ProductRow } from '../../api';
 import type { PendingChange, QueueState, SyncError } from './types';
 
 /** Raise it only together with a migration of the stored queue. */
@@ -12,7 +14,11 @@ export const QUEUE_FORMAT_VERSION = 1;
 /** Older sync errors are removed once they are read. */
 const RETAINED_SYNC_ERROR_COUNT = 200;
 
-const initialState: QueueState = { changes: [], syncErrors: [] };
+const initialState: QueueState = {
+  changes: [],
+  syncErrors: [],
+  unsavedRows: [],
+};
 
 function removeChanges(state: QueueState, removed: PendingChange[]): void {
   const removedIds = new Set(removed.map(change => change.id));
@@ -56,6 +62,12 @@ export const { reducer: queueReducer, actions: queueActions } = createSlice({
         (syncError, index) =>
           index < RETAINED_SYNC_ERROR_COUNT || !syncError.read,
       );
+    },
+    rowReceived(state, { payload }: PayloadAction<ProductRow>) {
+      state.unsavedRows.push(payload);
+    },
+    rowsReleased(state, { payload }: PayloadAction<ProductRow[]>) {
+      state.unsavedRows = difference(original(state.unsavedRows), payload);
     },
     attemptsReset(state, { payload: ids }: PayloadAction<string[]>) {
       for (const change of state.changes.filter(({ id }) => ids.includes(id))) {

@@ -35,6 +35,11 @@ export interface QueueState {
   changes: PendingChange[];
   /** Newest first. */
   syncErrors: SyncError[];
+  /**
+   * The server's rows for changes that left the queue since the last cache write.
+   * Without them, a restart would show those products as they were before.
+   */
+  unsavedRows: ProductRow[];
 }
 
 /** A failed change waits for the user to retry or discard it. */

@@ -13,7 +13,7 @@ export interface PersistedStore<State> {
   store: Store<State>;
   /** Resolves when the current state is on disk, and rejects if it could not be written. */
   flush(): Promise<void>;
-  /** Starts the last write. Later changes stay in memory. */
+  /** Starts the last write. Later changes stay in memory, and `flush` rejects. */
   close(): void;
 }
 
@@ -74,13 +74,18 @@ export async function openPersistedStore<State extends object>(
     );
   });
 
+  let isClosed = false;
   return {
     store,
-    flush() {
+    async flush() {
+      if (isClosed) {
+        throw new Error(`The store of key=${key} is closed`);
+      }
       persistor.flush();
-      return lastWrite;
+      await lastWrite;
     },
     close() {
+      isClosed = true;
       persistor.flush();
       persistor.pause();
     },
