@@ -16,6 +16,8 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+from seamline.text_normalization import normalize_line, normalize_product_id
+
 MAX_NAME_LENGTH = 120
 MAX_TEXT_LENGTH = 5_000
 MAX_COMMENT_LENGTH = 500
@@ -56,17 +58,25 @@ def constrain_text(min_length: int, max_length: int) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
 
-def collapse_whitespace(text: str) -> str:
-    collapsed = " ".join(text.split())
-    if not collapsed:
+def parse_short_text(text: str) -> str:
+    # Normalization can lengthen the text, so the length is checked again.
+    line = normalize_line(text)
+    if len(line) > MAX_NAME_LENGTH:
+        raise ValueError(f"must have at most {MAX_NAME_LENGTH} characters")
+    return line
+
+
+def parse_name(text: str) -> str:
+    name = parse_short_text(text)
+    if not name:
         raise ValueError("must not be blank")
-    return collapsed
+    return name
 
 
-def normalize_product_id(text: str) -> str:
+def parse_product_id(text: str) -> str:
     # Upper-casing can lengthen the text ("ß" becomes "SS"), so the length is checked again.
-    product_id = text.upper()
-    if len(product_id) > MAX_PRODUCT_ID_LENGTH or not product_id.isprintable():
+    product_id = normalize_product_id(text)
+    if not 1 <= len(product_id) <= MAX_PRODUCT_ID_LENGTH or not product_id.isprintable():
         raise ValueError(f"must have 1 to {MAX_PRODUCT_ID_LENGTH} printable characters")
     return product_id
 
@@ -96,14 +106,14 @@ def format_timestamp(time: datetime) -> str:
 
 WithoutNul = AfterValidator(reject_nul)
 
-Name = Annotated[
-    str, constrain_text(1, MAX_NAME_LENGTH), WithoutNul, AfterValidator(collapse_whitespace)
+Name = Annotated[str, constrain_text(1, MAX_NAME_LENGTH), WithoutNul, AfterValidator(parse_name)]
+ShortText = Annotated[
+    str, constrain_text(0, MAX_NAME_LENGTH), WithoutNul, AfterValidator(parse_short_text)
 ]
-ShortText = Annotated[str, constrain_text(0, MAX_NAME_LENGTH), WithoutNul]
 LongText = Annotated[str, constrain_text(0, MAX_TEXT_LENGTH), WithoutNul]
 Comment = Annotated[str, constrain_text(0, MAX_COMMENT_LENGTH), WithoutNul]
 ProductId = Annotated[
-    str, constrain_text(1, MAX_PRODUCT_ID_LENGTH), AfterValidator(normalize_product_id)
+    str, constrain_text(1, MAX_PRODUCT_ID_LENGTH), AfterValidator(parse_product_id)
 ]
 CalendarDate = Annotated[date, BeforeValidator(parse_calendar_date)]
 Timestamp = Annotated[

@@ -7,14 +7,17 @@ import aiosmtplib
 
 from seamline.auth.codes import CODE_LIFETIME
 from seamline.config import Settings
+from seamline.staff.schemas import parse_email
 
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 15
 
 
-async def send_sign_in_code(settings: Settings, recipient: str, code: str) -> None:
+async def send_sign_in_code(settings: Settings, email: str, code: str) -> None:
     """Runs after the response, so a failure can only be logged."""
+    # In Punycode, an international domain also passes mail servers that lack SMTPUTF8.
+    recipient = parse_email(email).ascii_email or email
     try:
         await aiosmtplib.send(
             _build_message(settings.smtp_sender, recipient, code),

@@ -20,6 +20,7 @@ from seamline.products.status import build_status_condition
 from seamline.schemas import MAX_BATCH_SIZE, ApiModel, ProductId, ShortText
 from seamline.scope import build_scope_condition
 from seamline.staff.models import User
+from seamline.text_normalization import normalize_product_id
 from seamline.text_search import build_search_condition
 
 DUE_DATE_CURSOR = TypeAdapter(tuple[date, ProductId])
@@ -87,7 +88,9 @@ async def load_product_page(
         # Separate branches let each match use its own index and stop at the limit. OR would not.
         matching_orders = select(Order.id).where(build_order_search_condition(search.query))
         branches = [
-            candidates.where(build_search_condition(Product.id, search.query)),
+            candidates.where(
+                build_search_condition(Product.id, normalize_product_id(search.query))
+            ),
             candidates.where(Product.order_id.in_(matching_orders)),
         ]
     rows = await fetch_product_rows(

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from email_validator import validate_email
+from email_validator import ValidatedEmail, validate_email
 from pydantic import AfterValidator, Field, StrictBool
 
 from seamline.enums import Role
@@ -15,14 +15,19 @@ from seamline.schemas import (
     VersionedRequest,
     constrain_text,
 )
+from seamline.text_normalization import normalize_characters
 
 MAX_EMAIL_LENGTH = 254
 MAX_SKILL_COUNT = 50
 
 
-def normalize_email(text: str) -> str:
+def parse_email(text: str) -> ValidatedEmail:
     # `test_environment` turns the DNS look-up off and admits the reserved domain ".test".
-    return validate_email(text, test_environment=True).normalized.lower()
+    return validate_email(normalize_characters(text), test_environment=True)
+
+
+def normalize_email(text: str) -> str:
+    return parse_email(text).normalized.lower()
 
 
 def remove_duplicate_skills(skills: list[str]) -> list[str]:

@@ -52,6 +52,20 @@ def test_address_matches_regardless_of_case_and_spaces(client, user, request_cod
     assert verify_code(client, "INES@example.com", code).status_code == 200
 
 
+def test_address_may_hold_the_invisible_marks_of_a_paste(client, user, request_code):
+    code = request_code("\u202aines@example.com\u202c\u200b")
+
+    assert verify_code(client, user.email, code).status_code == 200
+
+
+def test_code_reaches_an_international_domain_without_smtputf8(client, factory, mailbox):
+    user = factory.create_user(email="ines@müller.example")
+
+    client.post("/auth/code", json={"email": user.email})
+
+    assert mailbox.receive_message()["To"] == "ines@xn--mller-kva.example"
+
+
 @pytest.mark.parametrize("digits", ["0123456789", "٠١٢٣٤٥٦٧٨٩"])
 def test_code_may_hold_spaces_and_digits_of_any_script(client, user, request_code, digits):
     code = request_code(user.email).translate(str.maketrans("0123456789", digits))

@@ -118,7 +118,7 @@ def test_product_id_is_normalized_wherever_it_enters(
     assert get_detail(manager_client, typed_id)["row"] == row
 
 
-@pytest.mark.parametrize("product_id", ["", "  ", "A" * 65, "ß" * 33, "A\nB", "A\u200bB", "\0", 7])
+@pytest.mark.parametrize("product_id", ["", "  ", "A" * 65, "ß" * 33, "A\nB", "\u200b", "\0", 7])
 def test_invalid_product_id_is_refused(factory, manager_client, product_id):
     response = create_products(manager_client, factory, ["A", product_id])
 

@@ -25,7 +25,7 @@ test('an ID may hold spaces, symbols and any script', () => {
   expect(listInvalidFields({ id: 'ΦΟΡ 7/8 #2%' })).toEqual([]);
 });
 
-test.each(['A\u200bB', 'A\tB', 'A\u00a0B'])(
+test.each(['A\u200dB', 'A\tB', 'A\u2028B'])(
   'the unprintable ID %j is refused',
   id => {
     expect(listInvalidFields({ id })).toEqual(['id']);
