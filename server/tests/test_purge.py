@@ -1,13 +1,17 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from seamline.auth.models import SignInCode, UserSession
 from seamline.clock import get_current_time
+from seamline.idempotency import IdempotencyRecord
 from seamline.notifications.models import OutboxMessage, OutboxTopic
 from seamline.purge import purge_expired_records
 from seamline.worker_api.models import PairingCode, WorkerSession
+from tests.api_client import create_key_header
+from tests.assertions import read_json
+from tests.job_requests import write_job
 from tests.transactions import run_in_transaction
 
 
@@ -42,6 +46,17 @@ def test_sign_in_codes_are_kept_while_their_attempts_count(factory, database, se
     run_in_transaction(settings, purge_expired_records)
 
     assert database.scalars(select(SignInCode.email)).all() == ["23"]
+
+
+def test_keys_of_job_writes_are_never_purged(factory, database, settings, manager_client):
+    job, key = factory.create_job(), create_key_header()
+    first_result = read_json(write_job(manager_client, job, "pause", key))
+    database.execute(update(IdempotencyRecord).values(created_at=get_time_ago(days=3650)))
+    database.commit()
+
+    run_in_transaction(settings, purge_expired_records)
+
+    assert read_json(write_job(manager_client, job, "pause", key)) == first_result
 
 
 def test_unsent_outbox_messages_are_never_purged(factory, database, settings):

@@ -63,6 +63,9 @@ async def write_job(
     await check_not_cancelled(write)
     if job.status_version > base_version:
         raise await build_conflict(write, f"The job's status moved after version {base_version}.")
+    # After a restore from a backup, a client can hold a version that this job has not reached.
+    if base_version > job.version:
+        raise await build_conflict(write, f"The job has no version {base_version}.")
     await apply_change(write)
     return await finish_write(write)
 

@@ -35,6 +35,15 @@ def test_write_conflicts_after_moves_that_led_back_to_the_same_status(factory, m
     assert_error(write_job(manager_client, job, "pause", baseVersion=1), 409, "job_conflict")
 
 
+def test_write_conflicts_if_its_base_version_is_ahead_of_the_job(factory, manager_client):
+    job = factory.create_job()
+
+    response = write_job(manager_client, job, "pause", baseVersion=job.version + 1)
+
+    assert_error(response, 409, "job_conflict")
+    assert response.json()["current"]["job"]["status"] == "in_progress"
+
+
 def test_write_merges_with_a_reassignment(factory, manager_client, supervisor_client):
     job, employee = factory.create_job(), factory.create_employee()
     write_job(manager_client, job, "reassign", **describe_assignee(employee))
