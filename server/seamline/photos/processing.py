@@ -1,15 +1,16 @@
-"""Turns uploads into upright JPEG images without metadata."""
+"""Turns uploads into upright sRGB JPEG images without metadata."""
 
 import asyncio
 import logging
+import struct
 from collections.abc import Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from io import BytesIO
 from math import ceil
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from seamline.enums import PhotoSize
 from seamline.errors import ApiError, ErrorCode
@@ -58,15 +59,19 @@ def _check_header(index: int, file: BinaryIO) -> None:
 def _encode_photo(index: int, file: BinaryIO) -> EncodedPhoto:
     with _open_image(index, file) as image:
         clean_image = _copy_reduced_pixels(image)
-        orientation = image.getexif().get(ExifTags.Base.Orientation)
+        # A photo with unreadable EXIF data is accepted, and keeps its stored orientation.
+        with suppress(SyntaxError, struct.error):
+            orientation = image.getexif().get(ExifTags.Base.Orientation)
+            clean_image.getexif()[ExifTags.Base.Orientation] = orientation
         # Leaving the block closes only the file, and would keep the decoded pixels.
         image.close()
-        clean_image.getexif()[ExifTags.Base.Orientation] = orientation
         ImageOps.exif_transpose(clean_image, in_place=True)
 
     photo = {}
     for size, max_edge in MAX_EDGE_PIXELS.items():
         clean_image.thumbnail((max_edge, max_edge))
+        if size is PhotoSize.FULL and (profile := image.info.get("icc_profile")):
+            _convert_to_srgb(clean_image, profile)
         buffer = BytesIO()
         clean_image.save(buffer, "JPEG", quality=JPEG_QUALITY)
         photo[size] = buffer.getvalue()
@@ -89,9 +94,20 @@ def _copy_reduced_pixels(image: Image.Image) -> Image.Image:
     strip_height = factor * REDUCED_STRIP_HEIGHT
     for top in range(0, height, strip_height):
         strip = image.crop((0, top, width, min(top + strip_height, height)))
+        if strip.mode == "I;16":
+            # `convert` would clip 16-bit greys to white instead of scaling them.
+            strip = strip.point(lambda value: value / 256)
         strip = strip.convert("RGBA").reduce(factor)
         reduced_image.paste(strip, (0, top // factor), mask=strip)
     return reduced_image
+
+
+def _convert_to_srgb(image: Image.Image, profile: bytes) -> None:
+    """Convert `image` in place. Phones save in Display P3, which looks dull without its profile."""
+    # A `profile` that is corrupt, or is not for RGB, is ignored.
+    with suppress(ImageCms.PyCMSError):
+        srgb_profile = ImageCms.createProfile("sRGB")
+        ImageCms.profileToProfile(image, BytesIO(profile), srgb_profile, inPlace=True)
 
 
 @contextmanager

@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from seamline.body_limit import MEGABYTE
 from tests.assertions import assert_error, read_json
@@ -19,6 +19,10 @@ def upload_photo(worker_client, manager_client, database, job):
         return manager_client.get(f"/photos/{key}", params={"size": size}).content
 
     return upload
+
+
+def read_corner_color(content):
+    return Image.open(BytesIO(content)).getpixel((0, 0))
 
 
 def test_photo_is_turned_upright(upload_photo):
@@ -67,6 +71,64 @@ def test_other_formats_and_colour_modes_are_stored_as_jpeg(upload_photo, mode, i
     assert (stored_image.format, stored_image.mode, stored_image.width) == ("JPEG", "RGB", 2000)
 
 
+@pytest.mark.parametrize(
+    ("mode", "color", "image_format", "expected_color"),
+    [
+        ("I;16", 0x4000, "PNG", (64, 64, 64)),
+        ("LA", (64, 255), "PNG", (64, 64, 64)),
+        ("P", (200, 30, 60), "PNG", (200, 30, 60)),
+        ("CMYK", (0, 255, 255, 0), "JPEG", (255, 0, 0)),
+    ],
+)
+def test_colour_survives_each_mode(upload_photo, mode, color, image_format, expected_color):
+    content = encode_image(Image.new(mode, (16, 16), color), image_format)
+
+    assert read_corner_color(upload_photo(content)) == pytest.approx(expected_color, abs=3)
+
+
+@pytest.mark.parametrize("size", ["full", "thumbnail"])
+def test_colour_profile_is_applied_before_it_is_removed(upload_photo, size):
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    # Exchanging two tag names gives a profile in which the red channel means blue.
+    profile = srgb_profile.replace(b"rXYZ", b"swap").replace(b"bXYZ", b"rXYZ")
+    content = encode_image(
+        Image.new("RGB", (16, 16), "red"), icc_profile=profile.replace(b"swap", b"bXYZ")
+    )
+
+    stored_content = upload_photo(content, size)
+
+    assert read_corner_color(stored_content) == pytest.approx((0, 0, 255), abs=5)
+    assert b"ICC_PROFILE" not in stored_content
+
+
+def test_multi_picture_jpeg_keeps_its_first_picture_upright(upload_photo):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 8
+    gain_map = Image.new("L", (40, 20))
+    content = encode_image(
+        Image.new("RGB", (4100, 200), "red"),
+        "MPO",
+        exif=exif,
+        save_all=True,
+        append_images=[gain_map],
+    )
+
+    stored_content = upload_photo(content)
+
+    assert Image.open(BytesIO(stored_content)).height == 2000
+    assert read_corner_color(stored_content) == pytest.approx((255, 0, 0), abs=3)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+@pytest.mark.parametrize(
+    "exif", [b"Exif\0\0not a TIFF header", b"Exif\0\0II*\0"], ids=["corrupt", "truncated"]
+)
+def test_unreadable_exif_does_not_fail_the_photo(upload_photo, image_format, exif):
+    content = encode_image(image_format=image_format, exif=exif, dpi=(72, 72))
+
+    assert Image.open(BytesIO(upload_photo(content))).size == (64, 48)
+
+
 def test_transparency_becomes_white(upload_photo):
     content = encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG")
 
@@ -75,8 +137,14 @@ def test_transparency_becomes_white(upload_photo):
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"not an image", encode_image()[:-40], encode_image(image_format="WEBP")],
-    ids=["empty", "text", "truncated", "webp"],
+    [
+        pytest.param(b"", id="empty"),
+        pytest.param(b"not an image", id="text"),
+        pytest.param(encode_image()[:-40], id="truncated"),
+        pytest.param(encode_image(progressive=True)[:-40], id="truncated progressive"),
+        pytest.param(encode_image(image_format="PNG")[:-40], id="truncated png"),
+        pytest.param(encode_image(image_format="WEBP"), id="webp"),
+    ],
 )
 def test_undecodable_photo_fails_the_whole_form(worker_client, job, photo_directory, content):
     response = post_form(worker_client, job, [encode_image(), content])
