@@ -6,15 +6,17 @@ from dev.demo.staff import build_admin
 from dev.demo.workshop import load_demo_workshop
 from seamline.auth.service import create_session
 from seamline.config import Settings
-from seamline.database import create_database_engine, create_session_factory
+from seamline.database import open_session_factory
 from seamline.enums import Role
 from seamline.migrations import upgrade_database
 from seamline.staff.models import User
 
 
 async def load_seed_data(settings: Settings, *, loads_demo: bool) -> str:
-    engine = create_database_engine(settings.database_url)
-    async with create_session_factory(engine).begin() as session:
+    async with (
+        open_session_factory(settings.database_url) as session_factory,
+        session_factory.begin() as session,
+    ):
         if await session.scalar(select(User.id).limit(1)) is None:
             if loads_demo:
                 await load_demo_workshop(session, settings)
@@ -22,9 +24,7 @@ async def load_seed_data(settings: Settings, *, loads_demo: bool) -> str:
                 session.add(build_admin())
         admins = select(User).where(User.role == Role.ADMIN, User.active).order_by(User.email)
         admin = (await session.scalars(admins.limit(1))).one()
-        token = await create_session(session, settings, admin)
-    await engine.dispose()
-    return token
+        return await create_session(session, settings, admin)
 
 
 def seed_database(*, loads_demo: bool) -> str:

@@ -78,6 +78,11 @@ class NotFoundError(ApiError):
         super().__init__(ErrorCode.NOT_FOUND, f"{record_type} not found.", field=field)
 
 
+class InvalidFieldError(ApiError):
+    def __init__(self, field: str, reason: str) -> None:
+        super().__init__(ErrorCode.INVALID_INPUT, f"{field}: {reason}", field=field)
+
+
 @contextmanager
 def convert_unique_violation(constraint_name: str, api_error: ApiError) -> Iterator[None]:
     """Raise `api_error` if a statement in the block violates the unique `constraint_name`."""

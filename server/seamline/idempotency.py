@@ -2,7 +2,7 @@
 
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from fastapi import Header
 from sqlalchemy.dialects.postgresql import insert
@@ -72,3 +72,12 @@ async def claim_key(
             field="Idempotency-Key",
         )
     return record
+
+
+async def claim_record_id(
+    session: AsyncSession, actor_id: UUID, key: UUID, operation: str
+) -> tuple[UUID, bool]:
+    """Return the ID of the record that `key` creates, and whether it has yet to be created."""
+    record_id = uuid4()
+    earlier_write = await claim_key(session, actor_id, key, operation, resource_id=record_id)
+    return (earlier_write.resource_id, False) if earlier_write else (record_id, True)

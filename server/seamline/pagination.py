@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import AfterValidator, AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 
-from seamline.errors import ApiError, ErrorCode
+from seamline.errors import InvalidFieldError
 
 DEFAULT_PAGE_SIZE = 50
 
@@ -30,8 +30,4 @@ def decode_cursor(cursor: str, adapter: TypeAdapter[CursorValues]) -> CursorValu
     try:
         return adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError:
-        raise ApiError(
-            ErrorCode.INVALID_INPUT,
-            "cursor: must be the nextCursor of the previous page",
-            field="cursor",
-        ) from None
+        raise InvalidFieldError("cursor", "must be the nextCursor of the previous page") from None

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from seamline.config import Settings
 from seamline.edits import apply_changes
 from seamline.enums import AssigneeType, JobStatus
-from seamline.errors import ApiError, ErrorCode, convert_unique_violation
+from seamline.errors import ApiError, ErrorCode, InvalidFieldError, convert_unique_violation
 from seamline.jobs.models import Job, StatusEvent
 from seamline.jobs.queries import select_active_members
 from seamline.jobs.schemas import Assignment, AssignRequest, ReassignRequest
@@ -50,7 +50,7 @@ async def assign_job(
     _set_assignee(job, request)
     job.assigned_at = job.updated_at = write.at
     session.add(job)
-    duplicate_id = ApiError(ErrorCode.INVALID_INPUT, "jobId: is already in use", field="jobId")
+    duplicate_id = InvalidFieldError("jobId", "is already in use")
     with convert_unique_violation("pk_jobs", duplicate_id):
         await session.flush()
 

@@ -1,10 +1,10 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.edits import apply_changes
 from seamline.errors import ApiError, ErrorCode, NotFoundError, convert_unique_violation
-from seamline.idempotency import claim_key
+from seamline.idempotency import claim_record_id
 from seamline.orders.models import Order
 from seamline.orders.schemas import OrderCreate, OrderUpdate
 from seamline.products.models import Product
@@ -16,10 +16,9 @@ PRODUCT_ROW_FIELDS = {"order_number", "customer_ref"}
 
 
 async def create_order(session: AsyncSession, user: User, key: UUID, request: OrderCreate) -> UUID:
-    order_id = uuid4()
-    if record := await claim_key(session, user.id, key, "create_order", resource_id=order_id):
-        return record.resource_id
-    await insert_order(session, order_id, request, "orderNumber")
+    order_id, is_new = await claim_record_id(session, user.id, key, "create_order")
+    if is_new:
+        await insert_order(session, order_id, request, "orderNumber")
     return order_id
 
 

@@ -13,7 +13,7 @@ from typing import BinaryIO
 from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from seamline.enums import PhotoSize
-from seamline.errors import ApiError, ErrorCode
+from seamline.errors import ApiError, ErrorCode, InvalidFieldError
 
 logger = logging.getLogger(__name__)
 
@@ -126,5 +126,4 @@ def _open_image(index: int, file: BinaryIO) -> Iterator[Image.Image]:
 
 
 def _build_error(index: int, reason: str) -> ApiError:
-    field = f"photos.{index}"
-    return ApiError(ErrorCode.INVALID_INPUT, f"{field}: {reason}", field=field)
+    return InvalidFieldError(f"photos.{index}", reason)

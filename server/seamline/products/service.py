@@ -14,8 +14,8 @@ from seamline.products.rows import load_product_row, load_product_rows
 from seamline.products.schemas import ProductCreate, ProductRow, ProductUpdate
 from seamline.products.writes import cancel_products, lock_product, record_row_change
 from seamline.realtime.publisher import publish_product_changes
-from seamline.staff.edits import check_department_exists
 from seamline.staff.models import User
+from seamline.staff.queries import check_department_exists
 
 
 async def create_products(

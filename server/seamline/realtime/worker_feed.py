@@ -7,8 +7,8 @@ from seamline.realtime.batch import ChangeBatch
 from seamline.realtime.client import Client
 from seamline.realtime.feed import Feed
 from seamline.realtime.schemas import JobsMessage
-from seamline.worker_api.pairing import authenticate_employee
 from seamline.worker_api.queries import find_assignee_ids, load_worker_jobs
+from seamline.worker_api.sessions import authenticate_employee
 
 
 class WorkerFeed(Feed):

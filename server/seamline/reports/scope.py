@@ -1,11 +1,11 @@
 from sqlalchemy import ColumnElement, and_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from seamline.errors import NotFoundError
 from seamline.jobs.models import Job
 from seamline.reports.schemas import ReportQuery
 from seamline.scope import build_scope_condition
-from seamline.staff.models import Department, User
+from seamline.staff.models import User
+from seamline.staff.queries import check_department_exists
 
 
 async def build_job_condition(
@@ -15,6 +15,5 @@ async def build_job_condition(
     condition = build_scope_condition(user, Job.department_id)
     if query.department_id is None:
         return condition
-    if await session.get(Department, query.department_id) is None:
-        raise NotFoundError("Department", field="departmentId")
+    await check_department_exists(session, query.department_id)
     return and_(condition, Job.department_id == query.department_id)

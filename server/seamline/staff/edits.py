@@ -26,11 +26,6 @@ async def lock_record(
     return record
 
 
-async def check_department_exists(session: AsyncSession, department_id: UUID) -> None:
-    if await session.get(Department, department_id) is None:
-        raise NotFoundError("Department", field="departmentId")
-
-
 def check_no_open_jobs(open_job_count: int) -> None:
     if open_job_count:
         raise ApiError(

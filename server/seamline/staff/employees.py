@@ -6,13 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from seamline.edits import apply_changes
 from seamline.jobs.queries import build_assignee_condition
 from seamline.realtime.publisher import publish_staff_change
-from seamline.staff.edits import (
-    check_department_exists,
-    check_no_open_jobs,
-    lock_record,
-)
+from seamline.staff.edits import check_no_open_jobs, lock_record
 from seamline.staff.models import Employee, Team, TeamMember
-from seamline.staff.queries import count_open_jobs
+from seamline.staff.queries import check_department_exists, count_open_jobs
 from seamline.staff.schemas import EmployeeCreate, EmployeeUpdate
 from seamline.worker_api.pairing import revoke_pairing
 

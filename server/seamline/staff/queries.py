@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.clock import get_current_time
+from seamline.errors import NotFoundError
 from seamline.jobs.models import Job
 from seamline.products.models import IS_OPEN, Product
 from seamline.scope import build_scope_condition
@@ -36,6 +37,11 @@ async def load_employee(session: AsyncSession, employee_id: UUID) -> schemas.Emp
 async def load_team(session: AsyncSession, team_id: UUID) -> schemas.Team:
     [team] = await _load_teams(session, Team.id == team_id)
     return team
+
+
+async def check_department_exists(session: AsyncSession, department_id: UUID) -> None:
+    if await session.get(Department, department_id) is None:
+        raise NotFoundError("Department", field="departmentId")
 
 
 async def count_open_jobs(session: AsyncSession, condition: ColumnElement[bool]) -> int:

@@ -1,15 +1,14 @@
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.auth.dependencies import AdminUser, CurrentUser, require_admin
 from seamline.auth.service import revoke_all_sessions
 from seamline.config import AppSettings
 from seamline.database import DatabaseSession
 from seamline.errors import describe_errors
-from seamline.idempotency import IdempotencyKey, claim_key
+from seamline.idempotency import IdempotencyKey, claim_record_id
 from seamline.staff import departments, employees, models, queries, teams, users
 from seamline.staff.edits import lock_record
 from seamline.staff.schemas import (
@@ -39,15 +38,6 @@ router = APIRouter(tags=["staff"], responses=describe_errors(401, 403))
 admin_router = APIRouter(dependencies=[Depends(require_admin)])
 
 
-async def _claim_record_id(
-    session: AsyncSession, admin: models.User, key: UUID, operation: str
-) -> tuple[UUID, bool]:
-    """Return the ID of the record that `key` creates, and whether it has yet to be created."""
-    record_id = uuid4()
-    earlier_write = await claim_key(session, admin.id, key, operation, resource_id=record_id)
-    return (earlier_write.resource_id, False) if earlier_write else (record_id, True)
-
-
 @router.get("/staff")
 async def get_staff(user: CurrentUser, session: DatabaseSession) -> Staff:
     """The departments, employees and teams in the caller's scope, inactive employees included."""
@@ -58,7 +48,7 @@ async def get_staff(user: CurrentUser, session: DatabaseSession) -> Staff:
 async def create_department(
     body: DepartmentCreate, key: IdempotencyKey, admin: AdminUser, session: DatabaseSession
 ) -> Department:
-    department_id, is_new = await _claim_record_id(session, admin, key, "create_department")
+    department_id, is_new = await claim_record_id(session, admin.id, key, "create_department")
     if is_new:
         await departments.create_department(session, department_id, body)
     return Department.model_validate(await session.get_one(models.Department, department_id))
@@ -76,7 +66,7 @@ async def update_department(
 async def create_employee(
     body: EmployeeCreate, key: IdempotencyKey, admin: AdminUser, session: DatabaseSession
 ) -> Employee:
-    employee_id, is_new = await _claim_record_id(session, admin, key, "create_employee")
+    employee_id, is_new = await claim_record_id(session, admin.id, key, "create_employee")
     if is_new:
         await employees.create_employee(session, employee_id, body)
     return await queries.load_employee(session, employee_id)
@@ -114,7 +104,7 @@ async def revoke_pairing(employee_id: EmployeeIdPath, session: DatabaseSession) 
 async def create_team(
     body: TeamCreate, key: IdempotencyKey, admin: AdminUser, session: DatabaseSession
 ) -> Team:
-    team_id, is_new = await _claim_record_id(session, admin, key, "create_team")
+    team_id, is_new = await claim_record_id(session, admin.id, key, "create_team")
     if is_new:
         await teams.create_team(session, team_id, body)
     return await queries.load_team(session, team_id)
@@ -135,7 +125,7 @@ async def list_users(session: DatabaseSession) -> list[User]:
 async def create_user(
     body: UserCreate, key: IdempotencyKey, admin: AdminUser, session: DatabaseSession
 ) -> User:
-    user_id, is_new = await _claim_record_id(session, admin, key, "create_user")
+    user_id, is_new = await claim_record_id(session, admin.id, key, "create_user")
     if is_new:
         await users.create_user(session, user_id, body)
     return User.model_validate(await session.get_one(models.User, user_id))

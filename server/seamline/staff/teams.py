@@ -4,17 +4,13 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.edits import apply_changes
-from seamline.errors import ApiError, ErrorCode
+from seamline.errors import InvalidFieldError
 from seamline.jobs.models import Job
 from seamline.locks import lock_staff_exclusively
 from seamline.realtime.publisher import publish_staff_change, publish_team_change
-from seamline.staff.edits import (
-    check_department_exists,
-    check_no_open_jobs,
-    lock_record,
-)
+from seamline.staff.edits import check_no_open_jobs, lock_record
 from seamline.staff.models import Employee, Team, TeamMember
-from seamline.staff.queries import count_open_jobs, load_team
+from seamline.staff.queries import check_department_exists, count_open_jobs, load_team
 from seamline.staff.schemas import TeamCreate, TeamUpdate
 
 
@@ -49,10 +45,8 @@ async def _replace_members(session: AsyncSession, team: Team, member_ids: set[UU
         )
     )
     if eligible_count != len(member_ids):
-        raise ApiError(
-            ErrorCode.INVALID_INPUT,
-            "memberIds: every member must be an employee of the team's department",
-            field="memberIds",
+        raise InvalidFieldError(
+            "memberIds", "every member must be an employee of the team's department"
         )
     await session.execute(delete(TeamMember).where(TeamMember.team_id == team.id))
     session.add_all(TeamMember(team_id=team.id, employee_id=member_id) for member_id in member_ids)

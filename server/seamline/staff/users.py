@@ -7,11 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from seamline.auth.service import revoke_all_sessions
 from seamline.edits import apply_changes
 from seamline.enums import Role
-from seamline.errors import ApiError, ErrorCode
+from seamline.errors import ApiError, ErrorCode, InvalidFieldError
 from seamline.locks import lock_staff_exclusively
 from seamline.realtime.publisher import publish_access_change, publish_staff_change
-from seamline.staff.edits import check_department_exists, lock_record
+from seamline.staff.edits import lock_record
 from seamline.staff.models import User
+from seamline.staff.queries import check_department_exists
 from seamline.staff.schemas import UserCreate, UserUpdate
 
 CLEARABLE_FIELDS = {"role", "department_id"}
@@ -69,11 +70,7 @@ async def _check_department(
     if department_id:
         await check_department_exists(session, department_id)
     elif role is Role.SUPERVISOR:
-        raise ApiError(
-            ErrorCode.INVALID_INPUT,
-            "departmentId: a supervisor must have a department",
-            field="departmentId",
-        )
+        raise InvalidFieldError("departmentId", "a supervisor must have a department")
 
 
 async def _check_another_admin_exists(session: AsyncSession, user_id: UUID) -> None:

@@ -7,7 +7,7 @@ from seamline.auth.tokens import Audience, TokenClaims, decode_token
 from seamline.config import AppSettings
 from seamline.database import DatabaseSession
 from seamline.staff.models import Employee
-from seamline.worker_api.pairing import authenticate_employee
+from seamline.worker_api.sessions import authenticate_employee
 
 _bearer_scheme = HTTPBearer(scheme_name="WorkerToken", bearerFormat="JWT")
 

@@ -1,20 +1,13 @@
-"""Pairing codes, and the worker sessions that they are exchanged for."""
+"""Pairing codes, which the worker app exchanges for a session."""
 
 import secrets
 import textwrap
 from datetime import timedelta
-from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from seamline.auth.tokens import (
-    Audience,
-    TokenClaims,
-    UnauthenticatedError,
-    encode_token,
-    hash_code,
-)
+from seamline.auth.tokens import hash_code
 from seamline.clock import get_current_time
 from seamline.config import Settings
 from seamline.errors import ApiError, ErrorCode
@@ -25,7 +18,6 @@ from seamline.staff.models import Employee
 from seamline.worker_api.models import PairingCode, WorkerSession
 
 PAIRING_CODE_LIFETIME = timedelta(hours=24)
-WORKER_SESSION_LIFETIME = timedelta(days=365)
 
 # Crockford's Base32. Twelve characters hold 60 bits, too many to guess without an attempt limit.
 CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
@@ -66,30 +58,6 @@ async def redeem_pairing_code(session: AsyncSession, settings: Settings, code: s
         )
     await publish_staff_change(session)
     return await session.get_one(Employee, employee_id)
-
-
-async def create_worker_session(
-    session: AsyncSession, settings: Settings, employee_id: UUID
-) -> str:
-    """Return the token of a new session."""
-    claims = TokenClaims(employee_id, uuid4(), get_current_time() + WORKER_SESSION_LIFETIME)
-    session.add(
-        WorkerSession(id=claims.session_id, employee_id=employee_id, expires_at=claims.expires_at)
-    )
-    return encode_token(claims, Audience.WORKER, settings.jwt_secret)
-
-
-async def authenticate_employee(session: AsyncSession, claims: TokenClaims) -> Employee:
-    employee = await session.scalar(
-        select(Employee).where(
-            Employee.id == claims.subject_id,
-            Employee.active,
-            exists().where(WorkerSession.id == claims.session_id),
-        )
-    )
-    if employee is None:
-        raise UnauthenticatedError
-    return employee
 
 
 async def revoke_pairing(session: AsyncSession, employee: Employee) -> None:

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from seamline.auth.tokens import TokenClaims
 from seamline.locks import lock_staff_exclusively
 from seamline.staff.models import Employee
-from seamline.worker_api.pairing import authenticate_employee
+from seamline.worker_api.sessions import authenticate_employee
 
 MAX_PUSH_TOKEN_COUNT = 10
 

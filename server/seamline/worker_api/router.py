@@ -28,6 +28,7 @@ from seamline.worker_api.schemas import (
     WorkerJob,
     WorkerWriteResult,
 )
+from seamline.worker_api.sessions import authenticate_employee, create_worker_session
 from seamline.worker_api.upload import OPENAPI_REQUEST_BODY, read_submission
 
 JOB_WRITE_ERRORS = describe_errors(401, 404, 409)
@@ -41,7 +42,7 @@ async def pair_worker(
 ) -> PairResult:
     """Exchange a single-use pairing code for a worker token."""
     employee = await pairing.redeem_pairing_code(session, settings, body.code)
-    token = await pairing.create_worker_session(session, settings, employee.id)
+    token = await create_worker_session(session, settings, employee.id)
     return PairResult(token=token, employee=Worker.model_validate(employee))
 
 
@@ -103,10 +104,10 @@ async def submit_form(
     """Complete the job with a tailoring form and its photos."""
     # An upload can take minutes. It must not hold a pooled connection, and the token may be
     # revoked meanwhile, so the employee is authenticated both before and after it.
-    await pairing.authenticate_employee(session, claims)
+    await authenticate_employee(session, claims)
     await session.close()
     submission, photos = await read_submission(request)
-    employee = await pairing.authenticate_employee(session, claims)
+    employee = await authenticate_employee(session, claims)
 
     photos_by_key = {create_photo_key(): photo for photo in photos}
     photo_keys = list(photos_by_key)

@@ -14,7 +14,7 @@ from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect
 
 from seamline.body_limit import MAX_JSON_MEGABYTES, MAX_PHOTO_COUNT, MAX_PHOTO_MEGABYTES, MEGABYTE
-from seamline.errors import ApiError, ErrorCode
+from seamline.errors import ApiError, ErrorCode, InvalidFieldError
 from seamline.forms.schemas import FormSubmission
 from seamline.photos.processing import EncodedPhoto, process_photos
 from seamline.photos.storage import report_storage_failure
@@ -85,7 +85,7 @@ async def read_submission(request: Request) -> tuple[FormSubmission, list[Encode
         for name, part in parts.multi_items():
             if isinstance(part, UploadFile):
                 if name != "photos":
-                    raise _build_error("photos", "is the only name allowed for a file part")
+                    raise InvalidFieldError("photos", "is the only name allowed for a file part")
                 files.append(part.file)
         return submission, await process_photos(files)
     finally:
@@ -94,7 +94,7 @@ async def read_submission(request: Request) -> tuple[FormSubmission, list[Encode
 
 async def _read_parts(request: Request) -> FormData:
     if not request.headers.get("content-type", "").lower().startswith(MEDIA_TYPE):
-        raise _build_error("Content-Type", f"must be {MEDIA_TYPE}")
+        raise InvalidFieldError("Content-Type", f"must be {MEDIA_TYPE}")
     parser = _StrictParser(
         request.headers, request.stream(), max_files=MAX_PHOTO_COUNT, max_fields=1
     )
@@ -111,13 +111,9 @@ async def _read_parts(request: Request) -> FormData:
 def _parse_form_part(parts: FormData) -> FormSubmission:
     form_json = parts.get("form")
     if not isinstance(form_json, str):
-        raise _build_error("form", "must be a text part that holds JSON, without a file name")
+        raise InvalidFieldError("form", "must be a text part that holds JSON, without a file name")
     try:
         return FormSubmission.model_validate_json(form_json)
     except ValidationError as error:
         details = [{**detail, "loc": ("form", *detail["loc"])} for detail in error.errors()]
         raise RequestValidationError(details) from None
-
-
-def _build_error(field: str, reason: str) -> ApiError:
-    return ApiError(ErrorCode.INVALID_INPUT, f"{field}: {reason}", field=field)
