@@ -44,7 +44,7 @@ export class LoadClient {
   private readonly client: api.ApiClient;
   private readonly approvedIds = new Set<string>();
   private socket?: api.ServerSocket;
-  private reconnectTimer?: NodeJS.Timeout;
+  private reconnectTimer?: ReturnType<typeof setTimeout>;
   private isSocketReady = false;
 
   constructor(
