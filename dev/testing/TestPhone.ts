@@ -3,7 +3,6 @@ import type { ProductRow } from '../../src/shared/api';
 import type { JobAction } from '../../src/shared/domain';
 import type { Session } from '../../src/shared/session/types';
 import type { Workspace } from '../../src/shared/sync/openWorkspace';
-import { applyPendingChanges } from '../../src/shared/sync/queue/applyPendingChanges';
 import type {
   PendingChange,
   QueueState,
@@ -62,14 +61,11 @@ export class TestPhone {
 
   /** Returns the row that the screens would show. */
   getShownRow(productId: string): ProductRow {
-    const row = this.workspace.cache.workingSet.getRow(productId);
+    const row = this.workspace.queue.getShownRow(productId);
     if (!row) {
       throw new Error(`productId=${productId} is not in the working set`);
     }
-    return applyPendingChanges(
-      row,
-      this.queueState.changes.filter(change => change.productId === productId),
-    );
+    return row;
   }
 
   async act(

@@ -12,16 +12,22 @@ import {
   type Workspace,
   type WorkspaceOptions,
 } from './openWorkspace';
+import type { QueueState } from './queue/types';
 import { ChunkedStorage } from './storage/ChunkedStorage';
 import {
   CACHE_KEY_PREFIX,
   getCacheKey,
+  getQueueKey,
   QUEUE_KEY_PREFIX,
 } from './storage/storageKeys';
 import { TaskSequence } from './storage/TaskSequence';
 
 const SESSION_KEY = 'session';
 const PREVIOUS_SIGN_IN_KEY = 'previousSignIn';
+
+type StoredSignIn = Omit<PreviousSignIn, 'unsentChangeCount'> & {
+  queueKey: string;
+};
 
 export type SessionState =
   | { phase: 'starting' }
@@ -56,9 +62,7 @@ export class SessionManager extends ObservableState<SessionState> {
         await this.open(session);
         return;
       }
-      const previousSignIn = (await this.storage
-        .getItem(PREVIOUS_SIGN_IN_KEY)
-        .catch(() => null)) as PreviousSignIn | null;
+      const previousSignIn = await this.readPreviousSignIn().catch(() => null);
       this.setState({ phase: 'signedOut', previousSignIn, endReason: null });
     });
   }
@@ -84,7 +88,8 @@ export class SessionManager extends ObservableState<SessionState> {
   }
 
   async discardUnreadableQueue(): Promise<void> {
-    await this.storage.removeByPrefix(QUEUE_KEY_PREFIX);
+    // If the removal fails, `start` reports the unreadable queue again.
+    await this.storage.removeByPrefix(QUEUE_KEY_PREFIX).catch(() => {});
     await this.start();
   }
 
@@ -99,6 +104,8 @@ export class SessionManager extends ObservableState<SessionState> {
         onSessionEnd: reason => this.end(reason),
       });
       this.setState({ phase: 'signedIn', session, workspace });
+      // Written now, because a session can also be lost without passing through `end`.
+      await this.writePreviousSignIn(session).catch(() => {});
     } catch {
       this.setState({ phase: 'storageFailed', session });
     }
@@ -140,7 +147,6 @@ export class SessionManager extends ObservableState<SessionState> {
       const keepsCache = endReason === 'expired';
       await Promise.allSettled([
         this.device.secureStorage.removeItem(SESSION_KEY),
-        this.storage.setItem(PREVIOUS_SIGN_IN_KEY, previousSignIn),
         keepsCache || this.storage.removeByPrefix(CACHE_KEY_PREFIX),
         keepsCache || removeCachedFiles(this.device.files),
       ]);
@@ -154,6 +160,26 @@ export class SessionManager extends ObservableState<SessionState> {
       this.setState({ phase: 'starting' });
       workspace.close();
     }
+  }
+
+  private async readPreviousSignIn(): Promise<PreviousSignIn | null> {
+    const stored = await this.storage.getItem(PREVIOUS_SIGN_IN_KEY);
+    if (stored === null) {
+      return null;
+    }
+    const { queueKey, ...signIn } = stored as StoredSignIn;
+    const queue = (await this.storage
+      .getItem(queueKey)
+      .catch(() => null)) as QueueState | null;
+    return { ...signIn, unsentChangeCount: queue?.changes.length ?? 0 };
+  }
+
+  private async writePreviousSignIn(session: Session): Promise<void> {
+    await this.storage.setItem(PREVIOUS_SIGN_IN_KEY, {
+      serverUrl: session.serverUrl,
+      email: session.user.email,
+      queueKey: getQueueKey(session),
+    } satisfies StoredSignIn);
   }
 
   private async readSession(): Promise<Session | null> {

@@ -81,10 +81,12 @@ test('six digits sign in without a tap', async () => {
 
 test("signing in as someone else asks before removing another user's changes", async () => {
   const device = createTestDevice();
-  await new ChunkedStorage(device.keyValueStorage).setItem('previousSignIn', {
+  const storage = new ChunkedStorage(device.keyValueStorage);
+  await storage.setItem('queue:nadia', { changes: [{}, {}, {}] });
+  await storage.setItem('previousSignIn', {
     serverUrl: server.url,
     email: 'nadia@workshop.example',
-    unsentChangeCount: 3,
+    queueKey: 'queue:nadia',
   });
   await renderApp(server, { isSignedIn: false, device });
 

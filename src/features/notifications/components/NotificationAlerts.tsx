@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useSyncErrors, useWorkspace } from '../../../shared/sync';
+import { isHandled } from '../services/inbox';
 import { markRead } from '../services/markRead';
 
 const ALERT_OPTIONS = { placement: 'top', durationMs: 8_000 } as const;
@@ -19,24 +20,28 @@ export default function NotificationAlerts() {
 
   useEffect(
     () =>
-      workspace.pushGateway.onMessage(
-        ({ id, productId, formId, employeeName }) =>
-          toast.show({
-            ...ALERT_OPTIONS,
-            tone: 'info',
-            message: t('completed.alert', { employeeName, productId }),
-            action: {
-              label: t('completed.review'),
-              onPress() {
-                markRead(workspace, [id]);
-                // `navigate` would reuse an open Review screen and lose what is typed there.
-                navigation.dispatch(
-                  StackActions.push('Review', { productId, formId }),
-                );
-              },
+      workspace.pushGateway.onMessage(notification => {
+        const { id, productId, formId, employeeName } = notification;
+        // A notification follows its form by a moment, or by longer after a broker outage.
+        if (isHandled(notification, workspace.queue.getShownRow(productId))) {
+          return;
+        }
+        toast.show({
+          ...ALERT_OPTIONS,
+          tone: 'info',
+          message: t('completed.alert', { employeeName, productId }),
+          action: {
+            label: t('completed.review'),
+            onPress() {
+              markRead(workspace, [id]);
+              // `navigate` would reuse an open Review screen and lose what is typed there.
+              navigation.dispatch(
+                StackActions.push('Review', { productId, formId }),
+              );
             },
-          }),
-      ),
+          },
+        });
+      }),
     [workspace, navigation, toast, t],
   );
 

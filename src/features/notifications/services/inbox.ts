@@ -8,7 +8,7 @@ export type InboxItem = { id: string; at: string; isUnread: boolean } & (
 );
 
 /** The row is live and includes pending decisions, so it is ahead of `notification.handled`. */
-function isHandled(
+export function isHandled(
   notification: Notification,
   row: ProductRow | undefined,
 ): boolean {

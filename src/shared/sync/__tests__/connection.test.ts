@@ -1,3 +1,5 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { buildWorkingSet } from '../../../../dev/fakeServer';
 import { waitUntil } from '../../../../dev/stack/waitUntil';
 import { SyncTestContext } from '../../../../dev/testing/SyncTestContext';
 import { getProductQuery } from '../cache/queries';
@@ -43,7 +45,7 @@ test('a form submitted while the server restarts shows once', async () => {
 test('an update that arrives during a catch-up outlasts the older snapshot', async () => {
   const { id } = context.addProductInProgress();
   const phone = await context.startPhone();
-  const snapshot = { rows: [context.workshop.getRow(id)], timeZone: 'UTC' };
+  const snapshot = buildWorkingSet([context.workshop.getRow(id)]);
   context.server.setRoute('GET /working-set', async () => {
     context.workshop.actElsewhere(id, { type: 'pause' });
     await waitUntil('the update', () => phone.getShownRow(id).rowVersion === 2);
@@ -168,4 +170,31 @@ test("a proxy's page with status 200 does not replace cached data", async () => 
   expect(cache.queryClient.getQueryData(['staff'])).toEqual(
     context.workshop.staff,
   );
+});
+
+test("a change that arrives during a product's first request is in its detail", async () => {
+  const row = context.addProductInProgress();
+  const phone = await context.startPhone();
+  const { api, cache } = phone.workspace;
+  const getDetail = () => ({ row: context.workshop.getRow(row.id) });
+  context.server.setRoute('GET /product', async () => {
+    const detail = getDetail();
+    context.server.setRoute('GET /product', getDetail);
+    context.workshop.actElsewhere(row.id, { type: 'pause' });
+    await waitUntil('the row', () => phone.getShownRow(row.id).rowVersion > 1);
+    return detail;
+  });
+  const observer = new QueryObserver(
+    cache.queryClient,
+    getProductQuery(api, row.id),
+  );
+
+  const unsubscribe = observer.subscribe(() => {});
+  const detail = await waitUntil(
+    'the detail',
+    () => observer.getCurrentResult().data,
+  );
+  unsubscribe();
+
+  expect(detail.row.job.status).toBe('paused');
 });

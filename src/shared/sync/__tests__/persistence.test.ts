@@ -251,3 +251,13 @@ test('the working set is fetched again even if clearing the cache fails', async 
 
   expect(phone.workspace.cache.workingSet.getRows()).toEqual([row]);
 });
+
+test('a failed removal of a corrupt queue offers the choice again', async () => {
+  const phone = await startPhoneWithQueuedChange();
+  await phone.restart(storage => corruptValues(storage, 'queue:'));
+  phone.storage.failsWrites = true;
+
+  await phone.manager.discardUnreadableQueue();
+
+  expect(phone.manager.getState().phase).toBe('storageFailed');
+});

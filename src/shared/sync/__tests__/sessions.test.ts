@@ -137,3 +137,16 @@ test('a change made as the session ends is not reported as saved', async () => {
 
   await expect(enqueued).rejects.toThrow(QueueWriteError);
 });
+
+test('an unreadable session leads to a sign-in that names the unsent changes', async () => {
+  const phone = await startPhoneWithData();
+  phone.secureStorage.values.set('session', '{"truncated');
+
+  await phone.restart();
+
+  expect(phone.manager.getState().previousSignIn).toEqual({
+    serverUrl: context.server.url,
+    email: context.workshop.user.email,
+    unsentChangeCount: 1,
+  });
+});

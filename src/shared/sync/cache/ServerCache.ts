@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import type {
   ApiClient,
@@ -24,6 +24,7 @@ export class ServerCache {
   readonly queryClient: QueryClient = createQueryClient();
   readonly workingSet: WorkingSetCache;
   private readonly prefetcher: ReviewPrefetcher;
+  private isClosed = false;
 
   private readonly refetchDependentQueries = throttle(
     () =>
@@ -67,13 +68,19 @@ export class ServerCache {
     rows: readonly ProductRow[],
     removedIds: readonly string[] = [],
   ): void {
+    if (this.isClosed) {
+      return;
+    }
     const { queryClient } = this;
     this.workingSet.update({ rows, removedIds });
     const changedIds = new Set<unknown>(rows.map(row => row.id));
-    queryClient.invalidateQueries({
+    const changedProducts: QueryFilters = {
       queryKey: ['product'],
       predicate: query => changedIds.has(query.queryKey[1]),
-    });
+    };
+    // Invalidation alone would join a first request, whose response may predate the change.
+    queryClient.cancelQueries(changedProducts);
+    queryClient.invalidateQueries(changedProducts);
     for (const id of removedIds) {
       queryClient.resetQueries({ queryKey: ['product', id] });
     }
@@ -125,6 +132,7 @@ export class ServerCache {
   }
 
   close(): void {
+    this.isClosed = true;
     this.workingSet.cancelRefresh();
     this.refetchDependentQueries.cancel();
     this.queryClient.clear();

@@ -109,6 +109,13 @@ export class ChangeQueue {
     this.sender.sendReadyChanges();
   }
 
+  /** Returns the working-set row with its pending changes applied. */
+  getShownRow(productId: string): ProductRow | undefined {
+    const row = this.options.getServerRow(productId);
+    const groups = selectChangesByProductId(this.store.getState());
+    return row && applyPendingChanges(row, groups.get(productId));
+  }
+
   getUnsavedRows(): ProductRow[] {
     return this.store.getState().unsavedRows;
   }
@@ -123,7 +130,7 @@ export class ChangeQueue {
   close(): void {
     // The stored queue outlives a sign-out or a change of scope; records must not.
     this.releaseRows(this.getUnsavedRows());
-    this.sender.releaseTimedHolds();
+    this.sender.close();
     this.persisted.close();
   }
 

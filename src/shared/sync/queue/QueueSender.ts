@@ -27,6 +27,7 @@ export class QueueSender {
     string,
     ReturnType<typeof setTimeout> | undefined
   >();
+  private isClosed = false;
 
   constructor(
     private readonly store: Store<QueueState>,
@@ -45,7 +46,7 @@ export class QueueSender {
   hold(id: string, durationMs?: number): void {
     clearTimeout(this.holds.get(id));
     const timeoutId =
-      durationMs === undefined
+      durationMs === undefined || this.isClosed
         ? undefined
         : setTimeout(() => this.release([id]), durationMs);
     this.holds.set(id, timeoutId);
@@ -61,6 +62,12 @@ export class QueueSender {
 
   releaseTimedHolds(ids = [...this.holds.keys()]): void {
     this.release(ids.filter(id => this.holds.get(id)));
+  }
+
+  /** Stops the timers, also those that a late response would start. */
+  close(): void {
+    this.isClosed = true;
+    this.holds.forEach(timeoutId => clearTimeout(timeoutId));
   }
 
   sendReadyChanges(): void {
