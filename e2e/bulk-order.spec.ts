@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getWorkingSet } from '../src/shared/api';
+import { fetchWorkingSet } from '../src/shared/api';
 import { expect, getRelativeDate, test } from './support';
 
 const GARMENT_COUNT = 120;
@@ -89,7 +89,7 @@ test('a 120-garment order is created, labelled and shared among 6 tailors in at 
   await expect
     .poll(
       async () => {
-        const { rows } = (await getWorkingSet({ client })).data;
+        const { rows } = await fetchWorkingSet(client);
         return tailors.map(
           ({ id }) => rows.filter(row => row.job?.assigneeId === id).length,
         );

@@ -1,3 +1,4 @@
+export * from './buildWorkingSet';
 export * from './FakeServer';
 export * from './FakeWorkshop';
 export * from './routes';

@@ -10,6 +10,7 @@ import type {
   WorkingSet,
 } from '../../src/shared/api';
 import type { JobAction } from '../../src/shared/domain';
+import { buildWorkingSet } from './buildWorkingSet';
 import { HttpError, requireFound, type FakeWorkshop } from './FakeWorkshop';
 
 export const FAKE_SIGN_IN_CODE = '481902';
@@ -44,10 +45,10 @@ export function createRoutes(
     'POST /auth/sign-out': () => null,
     'GET /auth/me': (): User => workshop.user,
     'GET /staff': (): Staff => workshop.staff,
-    'GET /working-set': (): WorkingSet => ({
-      rows: [...workshop.rows.values()].filter(row => !row.cancelledAt),
-      timeZone: 'UTC',
-    }),
+    'GET /working-set': (): WorkingSet =>
+      buildWorkingSet(
+        [...workshop.rows.values()].filter(row => !row.cancelledAt),
+      ),
     'GET /products': (): ProductPage => ({ rows: [], nextCursor: null }),
     'GET /product': ({ query }): ProductDetail => ({
       row: workshop.getRow(query.get('id') ?? ''),

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -49,6 +50,9 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         open_session_factory(settings.database_url) as app.state.session_factory,
         run_realtime(settings, app.state.session_factory.kw["bind"]) as app.state.hub,
     ):
+        # Every full collection would otherwise walk all imported modules, for tens of milliseconds.
+        gc.collect()
+        gc.freeze()
         yield
 
 

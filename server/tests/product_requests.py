@@ -34,3 +34,16 @@ def cancel_product(client, product_id, reason="The customer withdrew"):
 
 def search_ids(client, **parameters):
     return [row["id"] for row in read_json(client.get("/products", params=parameters))["rows"]]
+
+
+def transpose_columns(columns):
+    return [
+        dict(zip(columns, values, strict=True)) for values in zip(*columns.values(), strict=True)
+    ]
+
+
+def get_working_set_rows(client):
+    working_set = read_json(client.get("/working-set"))
+    jobs = {job.pop("productId"): job for job in transpose_columns(working_set["jobs"])}
+    products = transpose_columns(working_set["products"])
+    return [product | {"job": jobs.get(product["id"])} for product in products]

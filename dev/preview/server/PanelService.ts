@@ -1,7 +1,7 @@
 import {
   createApiClient,
+  fetchWorkingSet,
   getStaff,
-  getWorkingSet,
   listNotifications,
   listUsers,
   type ApiClient,
@@ -140,9 +140,9 @@ export class PanelService {
   private async loadWorkshop(): Promise<{ rows: ProductRow[]; staff: Staff }> {
     const { client } = this;
     const [workingSet, staff] = await Promise.all([
-      getWorkingSet({ client }),
+      fetchWorkingSet(client),
       getStaff({ client }),
     ]);
-    return { rows: workingSet.data.rows, staff: staff.data };
+    return { rows: workingSet.rows, staff: staff.data };
   }
 }

@@ -1,31 +1,13 @@
-import json
-from datetime import timedelta
-from zoneinfo import ZoneInfo
-
-from sqlalchemy import func, or_, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from seamline.clock import get_current_time
 from seamline.errors import NotFoundError
 from seamline.jobs.history import load_status_events
-from seamline.products.models import IS_OPEN, Product
+from seamline.products.models import Product
 from seamline.products.rows import PRODUCT_ROWS
 from seamline.products.schemas import ProductDetail, ProductRow, TargetTemplate
 from seamline.scope import build_scope_condition
 from seamline.staff.models import User
-
-RECENT_APPROVAL_PERIOD = timedelta(days=7)
-
-
-async def render_working_set(session: AsyncSession, user: User, time_zone: ZoneInfo) -> str:
-    """Return a `WorkingSet` as JSON. Parsing its thousands of rows would treble the time."""
-    rows = await session.scalars(
-        PRODUCT_ROWS.where(
-            build_scope_condition(user, Product.department_id),
-            or_(IS_OPEN, Product.approved_at >= get_current_time() - RECENT_APPROVAL_PERIOD),
-        ).order_by(Product.due_date, Product.id)
-    )
-    return f'{{"rows":[{",".join(rows.all())}],"timeZone":{json.dumps(time_zone.key)}}}'
 
 
 async def load_product_detail(session: AsyncSession, user: User, product_id: str) -> ProductDetail:
@@ -55,7 +37,7 @@ async def load_garment_types(session: AsyncSession) -> list[str]:
 async def load_target_template(session: AsyncSession, garment_type: str) -> list[TargetTemplate]:
     targets = await session.scalar(
         select(Product.targets)
-        .where(func.lower(Product.garment_type) == func.lower(garment_type))
+        .where(func.lower(Product.garment_type) == func.lower(garment_type), Product.targets != [])
         .order_by(Product.created_at.desc())
         .limit(1)
     )

@@ -18,9 +18,9 @@ from seamline.products.schemas import (
     ProductRows,
     ProductUpdate,
     TargetTemplate,
-    WorkingSet,
 )
-from seamline.products.search import ProductSearch, load_product_page
+from seamline.products.search import ProductSearch, render_product_page
+from seamline.products.working_set import WorkingSet, render_working_set
 from seamline.schemas import CancellationRequest, Name, ProductId, Version
 
 router = APIRouter(tags=["products"], responses=describe_errors(401, 403))
@@ -33,22 +33,23 @@ async def get_working_set(
     session: DatabaseSession, user: CurrentUser, settings: AppSettings
 ) -> Response:
     """Every product in scope that is unassigned, open or approved in the last 7 days."""
-    content = await queries.render_working_set(session, user, settings.workshop_time_zone)
+    content = await render_working_set(session, user, settings.workshop_time_zone)
     return Response(content, media_type="application/json")
 
 
-@router.get("/products")
+@router.get("/products", response_model=ProductPage)
 async def search_products(
     session: DatabaseSession,
     user: CurrentUser,
     today: WorkshopDate,
     search: Annotated[ProductSearch, Query()],
-) -> ProductPage:
+) -> Response:
     """`query` matches the product ID, the order number and the customer reference.
 
     Rows are sorted by due date. With `status=approved`, the newest approval comes first.
     """
-    return await load_product_page(session, user, search, today)
+    content = await render_product_page(session, user, search, today)
+    return Response(content, media_type="application/json")
 
 
 @router.get("/product", responses=describe_errors(404))

@@ -70,10 +70,6 @@ class ProductRows(ApiModel):
     rows: list[ProductRow]
 
 
-class WorkingSet(ProductRows):
-    time_zone: str
-
-
 class ProductPage(ProductRows):
     next_cursor: str | None
 

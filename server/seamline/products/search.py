@@ -1,11 +1,12 @@
 """Search over every product, including the history that phones do not hold."""
 
+import json
 from datetime import date
-from typing import Annotated
+from typing import Annotated, TypeVarTuple
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ColumnElement, select, tuple_, union_all
+from sqlalchemy import ColumnElement, Select, select, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.jobs.models import Job
@@ -14,17 +15,24 @@ from seamline.orders.models import Order
 from seamline.orders.queries import build_order_search_condition
 from seamline.pagination import DEFAULT_PAGE_SIZE, CursorTime, decode_cursor, encode_cursor
 from seamline.products.models import Product
-from seamline.products.rows import PRODUCT_ROWS, fetch_product_rows
-from seamline.products.schemas import ProductPage, ProductRow, ProductStatusFilter
+from seamline.products.rows import PRODUCT_ROWS
+from seamline.products.schemas import ProductStatusFilter
 from seamline.products.status import build_status_condition
 from seamline.schemas import MAX_BATCH_SIZE, ApiModel, ProductId, ShortText
 from seamline.scope import build_scope_condition
 from seamline.staff.models import User
-from seamline.text_normalization import normalize_product_id
 from seamline.text_search import build_search_condition
 
 DUE_DATE_CURSOR = TypeAdapter(tuple[date, ProductId])
 APPROVAL_CURSOR = TypeAdapter(tuple[CursorTime, ProductId])
+
+SAMPLE_SIZE = 300
+
+_SORT_COLUMNS = (Product.id, Product.due_date, Product.approved_at)
+_CANDIDATES = select(*_SORT_COLUMNS).outerjoin(Job, Job.id == Product.current_job_id)
+_ROWS = PRODUCT_ROWS.add_columns(*_SORT_COLUMNS)
+
+Columns = TypeVarTuple("Columns")
 
 
 class ProductSearch(ApiModel):
@@ -49,6 +57,9 @@ def _build_filters(user: User, search: ProductSearch, today: date) -> list[Colum
         filters.append(Product.department_id == search.department_id)
     if search.employee_id:
         filters.append(build_assignee_condition(search.employee_id))
+        if search.status in (ProductStatusFilter.OPEN, ProductStatusFilter.OVERDUE):
+            # Redundant, but it keeps the employee's history out of the join.
+            filters.append(Job.approved_at.is_(None))
     if search.order_id:
         filters.append(Product.order_id == search.order_id)
     if search.cursor and search.sorts_by_approval:
@@ -60,48 +71,65 @@ def _build_filters(user: User, search: ProductSearch, today: date) -> list[Colum
     return filters
 
 
-def _build_next_cursor(search: ProductSearch, last_row: ProductRow) -> str:
-    if search.sorts_by_approval and last_row.job and last_row.job.approved_at:
-        return encode_cursor(last_row.job.approved_at, last_row.id)
-    return encode_cursor(last_row.due_date, last_row.id)
+def _select_first(
+    statement: Select[*Columns], search: ProductSearch, row_limit: int
+) -> Select[*Columns]:
+    """Sort and limit `statement`, which must select the columns of `_SORT_COLUMNS`."""
+    columns = statement.selected_columns
+    if search.sorts_by_approval:
+        return statement.order_by(columns.approved_at.desc(), columns.id.desc()).limit(row_limit)
+    return statement.order_by(columns.due_date, columns.id).limit(row_limit)
 
 
-async def load_product_page(
-    session: AsyncSession, user: User, search: ProductSearch, today: date
-) -> ProductPage:
-    sort_order = (
-        (Product.approved_at.desc(), Product.id.desc())
-        if search.sorts_by_approval
-        else (Product.due_date.asc(), Product.id.asc())
+async def _can_scan_in_order(
+    session: AsyncSession, search: ProductSearch, candidates: Select[*Columns]
+) -> bool:
+    """Predict whether reading `candidates` in sort order soon fills a page.
+
+    The planner assumes evenly spread matches. It would read the whole history to reach those of
+    a recent order number or a new employee.
+    """
+    if search.employee_id:
+        return False
+    if not search.query:
+        return True
+    sample = _select_first(candidates.add_columns(Product.order_id), search, SAMPLE_SIZE).subquery()
+    order_matches = select(build_order_search_condition(search.query)).where(
+        Order.id == sample.c.order_id
     )
+    matches = select(sample.c.id).where(
+        build_search_condition(sample.c.id, search.query) | order_matches.scalar_subquery()
+    )
+    return await session.scalar(matches.limit(1)) is not None
+
+
+async def render_product_page(
+    session: AsyncSession, user: User, search: ProductSearch, today: date
+) -> str:
+    """Return a `ProductPage` as JSON, without parsing its rows."""
     # The extra row shows whether a next page exists.
     row_limit = search.limit + 1
-    candidates = (
-        select(Product.id)
-        .outerjoin(Job, Job.id == Product.current_job_id)
-        .where(*_build_filters(user, search, today))
-        .order_by(*sort_order)
-        .limit(row_limit)
-    )
+    candidates = _CANDIDATES.where(*_build_filters(user, search, today))
     branches = [candidates]
     if search.query:
         # Separate branches let each match use its own index and stop at the limit. OR would not.
         matching_orders = select(Order.id).where(build_order_search_condition(search.query))
         branches = [
-            candidates.where(
-                build_search_condition(Product.id, normalize_product_id(search.query))
-            ),
+            candidates.where(build_search_condition(Product.id, search.query)),
             candidates.where(Product.order_id.in_(matching_orders)),
         ]
-    rows = await fetch_product_rows(
-        session,
-        PRODUCT_ROWS.where(Product.id.in_(union_all(*branches)))
-        .order_by(*sort_order)
-        .limit(row_limit),
-    )
-    page_rows = rows[: search.limit]
-    has_next_page = len(rows) > search.limit
-    return ProductPage(
-        rows=page_rows,
-        next_cursor=_build_next_cursor(search, page_rows[-1]) if has_next_page else None,
-    )
+    if not await _can_scan_in_order(session, search, candidates):
+        # OFFSET 0 makes PostgreSQL collect the matches before it sorts them.
+        branches = [select(branch.offset(0).subquery()) for branch in branches]
+    matches = union_all(*(_select_first(branch, search, row_limit) for branch in branches))
+    statement = _ROWS.where(Product.id.in_(select(matches.subquery().c.id)))
+    records = (await session.execute(_select_first(statement, search, row_limit))).all()
+
+    page = records[: search.limit]
+    next_cursor = None
+    if len(records) > search.limit:
+        last = page[-1]
+        sort_key = last.approved_at if search.sorts_by_approval else last.due_date
+        next_cursor = encode_cursor(sort_key, last.id)
+    rows = ",".join(record.row_json for record in page)
+    return f'{{"rows":[{rows}],"nextCursor":{json.dumps(next_cursor)}}}'

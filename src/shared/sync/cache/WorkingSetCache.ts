@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
-import { getWorkingSet, type ApiClient, type ProductRow } from '../../api';
+import { fetchWorkingSet, type ApiClient, type ProductRow } from '../../api';
 import { indexById } from '../../domain';
 import { mergeRows, reuseUnchangedRows, type RowUpdate } from './mergeRows';
 import { workingSetQuery, type CachedWorkingSet } from './queries';
@@ -30,7 +30,7 @@ export class WorkingSetCache {
     const buffer: RowUpdate[] = [];
     this.buffer = buffer;
     try {
-      const { data } = await getWorkingSet({ client: this.api });
+      const data = await fetchWorkingSet(this.api);
       if (this.buffer === buffer) {
         const snapshot = reuseUnchangedRows(this.getRows(), data.rows);
         const rows = buffer.reduce(mergeRows, snapshot);

@@ -6,7 +6,7 @@ import {
   getStaff,
   listNotifications,
   type ApiClient,
-  type WorkingSet,
+  type WorkingSetRows,
 } from '../../api';
 
 declare module '@tanstack/react-query' {
@@ -20,7 +20,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export interface CachedWorkingSet extends WorkingSet {
+export interface CachedWorkingSet extends WorkingSetRows {
   /** When the phone last knew the rows to be current. */
   syncedAtMs: number;
 }
