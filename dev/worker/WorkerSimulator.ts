@@ -41,9 +41,16 @@ export class WorkerSimulator {
       client: adminClient,
       path: { employeeId },
     });
+    return WorkerSimulator.redeemCode(serverUrl, pairingCode.code);
+  }
+
+  static async redeemCode(
+    serverUrl: string,
+    code: string,
+  ): Promise<WorkerSimulator> {
     const { data } = await pairWorker({
       client: createApiClient({ serverUrl }),
-      body: { code: pairingCode.code },
+      body: { code },
     });
     return new WorkerSimulator(serverUrl, data.token);
   }

@@ -1,0 +1,307 @@
+import { WorkerSimulator } from '../dev/worker/WorkerSimulator';
+import { getStaff, listUsers } from '../src/shared/api';
+import { expect, LOGINS, test } from './support';
+import { getButton, getTextbox } from './support/productSteps';
+
+async function openStaffTab(phone, tab) {
+  const { page } = phone;
+  await phone.signIn(LOGINS.admin);
+  await getButton(page, 'Menu').click();
+  await getButton(page, 'Staff & Teams').click();
+  await page.getByRole('tab', { name: tab }).click();
+}
+
+async function openRecord(page, name) {
+  await page.getByRole('searchbox').fill(name);
+  await getButton(page, new RegExp(name)).click();
+}
+
+async function selectOption(page, field, option) {
+  await getButton(page, new RegExp(`^${field}`)).click();
+  await page.getByRole('radio', { name: option }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function confirmAction(page, name) {
+  await getButton(page.getByRole('alertdialog'), name).click();
+}
+
+test('a department is renamed after a duplicate name is refused beside the field', async ({
+  page,
+  phone,
+  workshop,
+  createWorkshop,
+}) => {
+  const { department: otherDepartment } = await createWorkshop();
+  const name = `${workshop.department.name} Bridal`;
+  await openStaffTab(phone, 'Departments');
+  await openRecord(page, workshop.department.name);
+  await getTextbox(page, 'Name').fill(otherDepartment.name);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(
+    'A department with this name already exists.',
+  );
+
+  await getTextbox(page, 'Name').fill(name);
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, new RegExp(name))).toBeVisible();
+});
+
+test('an employee is added with a suggested skill and a typed one', async ({
+  page,
+  phone,
+  workshop,
+  client,
+}) => {
+  const name = `José Muñoz ${workshop.suffix}`;
+  await workshop.createEmployee({ skills: ['Buttonholes'] });
+  await openStaffTab(phone, 'Employees');
+
+  await getButton(page, 'Add employee').click();
+  await getTextbox(page, 'Name').fill(name);
+  await selectOption(page, 'Department', workshop.department.name);
+  await getTextbox(page, 'Skills').fill('button');
+  await getButton(page, 'Add Buttonholes').click();
+  await getTextbox(page, 'Skills').fill('Kilts');
+  await getButton(page, 'Save').click();
+
+  await page.getByRole('searchbox').fill('kilts');
+  await expect(getButton(page, new RegExp(name))).toBeVisible();
+  expect((await getStaff({ client })).data.employees).toContainEqual(
+    expect.objectContaining({
+      name,
+      departmentId: workshop.department.id,
+      skills: ['Buttonholes', 'Kilts'],
+    }),
+  );
+});
+
+test('an employee with an open job cannot change department', async ({
+  page,
+  phone,
+  workshop,
+  createWorkshop,
+}) => {
+  const { department: otherDepartment } = await createWorkshop();
+  const tailor = await workshop.createEmployee();
+  await workshop.createJob(tailor);
+  await openStaffTab(phone, 'Employees');
+  await openRecord(page, tailor.name);
+
+  await selectOption(page, 'Department', otherDepartment.name);
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText(
+    'The department cannot change while there are open jobs.',
+  );
+});
+
+test('deactivating an employee counts their open jobs and leads to reassigning them', async ({
+  page,
+  phone,
+  workshop,
+}) => {
+  const tailor = await workshop.createEmployee();
+  const successor = await workshop.createEmployee();
+  const row = await workshop.createJob(tailor);
+  await workshop.createJob(tailor);
+  await openStaffTab(phone, 'Employees');
+  await openRecord(page, tailor.name);
+
+  await getButton(page, 'Deactivate').click();
+  await expect(page.getByRole('alertdialog')).toContainText(
+    '2 open jobs will need reassigning.',
+  );
+  await confirmAction(page, 'Deactivate');
+  await getButton(page, 'Select all').click();
+  await getButton(page, /ssign 2 garments/).click();
+  await page.getByRole('radio', { name: successor.name }).click();
+  await getButton(page, new RegExp(`to ${successor.name}`)).click();
+
+  await expect
+    .poll(async () => (await workshop.getRow(row.id)).job?.assigneeId)
+    .toBe(successor.id);
+});
+
+test('a deactivated employee is reactivated', async ({
+  page,
+  phone,
+  workshop,
+  client,
+}) => {
+  const tailor = await workshop.createEmployee();
+  await openStaffTab(phone, 'Employees');
+  await openRecord(page, tailor.name);
+  await getButton(page, 'Deactivate').click();
+  await confirmAction(page, 'Deactivate');
+
+  await getButton(page, 'Reactivate').click();
+
+  await expect(page.getByText(`${tailor.name} reactivated`)).toBeVisible();
+  expect((await getStaff({ client })).data.employees).toContainEqual(
+    expect.objectContaining({ id: tailor.id, active: true }),
+  );
+});
+
+test('revoking a pairing signs the worker app out', async ({
+  page,
+  phone,
+  workshop,
+}) => {
+  const tailor = await workshop.createEmployee();
+  const worker = await workshop.getWorker(tailor);
+  await openStaffTab(phone, 'Employees');
+  await openRecord(page, tailor.name);
+
+  await getButton(page, 'Revoke pairing').click();
+  await confirmAction(page, 'Revoke');
+
+  await expect(getButton(page, 'Pair a phone')).toBeVisible();
+  await expect(worker.listJobs()).rejects.toMatchObject({ status: 401 });
+});
+
+test('a revoked pairing code no longer pairs', async ({
+  page,
+  phone,
+  workshop,
+  site,
+}) => {
+  const tailor = await workshop.createEmployee();
+  await openStaffTab(phone, 'Employees');
+  await openRecord(page, tailor.name);
+  await getButton(page, 'Pair a phone').click();
+  const code = await page.getByText(/^\w{4}-\w{4}-\w{4}$/).innerText();
+
+  await getButton(page, 'Revoke pairing').click();
+  await confirmAction(page, 'Revoke');
+
+  await expect(page.getByText('Pairing revoked')).toBeVisible();
+  await expect(
+    WorkerSimulator.redeemCode(site.apiUrl, code),
+  ).rejects.toMatchObject({ code: 'invalid_code' });
+});
+
+test("a team is created, and its members are changed, from its department's employees", async ({
+  page,
+  phone,
+  workshop,
+}) => {
+  const first = await workshop.createEmployee();
+  const second = await workshop.createEmployee();
+  const name = `Bench ${workshop.suffix}`;
+  await openStaffTab(phone, 'Teams');
+  await getButton(page, 'Add team').click();
+  await getTextbox(page, 'Name').fill(name);
+  await selectOption(page, 'Department', workshop.department.name);
+  await getButton(page, /^Members/).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  await page.getByRole('checkbox', { name: first.name }).click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save').click();
+
+  await openRecord(page, name);
+  await getButton(page, 'Members: 1 member').click();
+  await page.getByRole('checkbox', { name: first.name }).click();
+  await page.getByRole('checkbox', { name: second.name }).click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, new RegExp(name))).toContainText(
+    `${workshop.department.name} · ${second.name}`,
+  );
+});
+
+test('a new supervisor can sign in, and has no Staff & Teams', async ({
+  page,
+  phone,
+  workshop,
+  openPhone,
+}) => {
+  const email = `leila-${workshop.suffix.toLowerCase()}@workshop.example`;
+  await openStaffTab(phone, 'Users');
+  await getButton(page, 'Add user').click();
+  await getTextbox(page, 'Name').fill('Leila Haddad');
+  await getTextbox(page, 'E-mail').fill(workshop.supervisor.email);
+  await selectOption(page, 'Department', workshop.department.name);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(
+    'A user with this e-mail address already exists.',
+  );
+  await getTextbox(page, 'E-mail').fill(email);
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Leila Haddad saved')).toBeVisible();
+
+  const otherPhone = await openPhone();
+  await otherPhone.signIn({ email });
+  await getButton(otherPhone.page, 'Menu').click();
+
+  await expect(getButton(otherPhone.page, 'Orders')).toBeVisible();
+  await expect(getButton(otherPhone.page, 'Staff & Teams')).toBeHidden();
+});
+
+test('a supervisor who becomes a manager loses the department', async ({
+  page,
+  phone,
+  workshop,
+  client,
+}) => {
+  const { id, displayName } = workshop.supervisor;
+  await openStaffTab(phone, 'Users');
+  await openRecord(page, displayName);
+
+  await selectOption(page, 'Role', /^Manager/);
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, new RegExp(displayName))).toContainText(
+    'Manager',
+  );
+  expect((await listUsers({ client })).data).toContainEqual(
+    expect.objectContaining({ id, role: 'manager', departmentId: null }),
+  );
+});
+
+for (const [action, confirmation] of [
+  ['Sign out all devices', 'Sign out'],
+  ['Deactivate', 'Deactivate'],
+]) {
+  test(`"${action}" ends the user's session on another phone`, async ({
+    page,
+    phone,
+    workshop,
+    openPhone,
+  }) => {
+    const otherPhone = await openPhone();
+    await otherPhone.signIn(workshop.supervisor);
+    await openStaffTab(phone, 'Users');
+    await openRecord(page, workshop.supervisor.displayName);
+
+    await getButton(page, action).click();
+    await confirmAction(page, confirmation);
+
+    await expect(
+      otherPhone.page.getByRole('heading', { name: 'Dashboard' }),
+    ).toBeHidden();
+  });
+}
+
+test.describe('with one admin', () => {
+  test.use({ database: 'empty' });
+
+  test('the last admin cannot be demoted or deactivated', async ({
+    page,
+    phone,
+  }) => {
+    const refusal = 'The workshop needs at least one active administrator.';
+    await openStaffTab(phone, 'Users');
+    await getButton(page, /Administrator/).click();
+
+    await selectOption(page, 'Role', /^Manager/);
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toContainText(refusal);
+
+    await getButton(page, 'Deactivate').click();
+    await confirmAction(page, 'Deactivate');
+    await expect(page.getByRole('status')).toContainText(refusal);
+  });
+});
