@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import ConfirmProvider from './dialog/ConfirmProvider';
+import SheetProvider from './sheet/SheetProvider';
 import ToastProvider from './toast/ToastProvider';
 
 interface Props {
@@ -12,7 +12,7 @@ export default function UiProvider({ children }: Props) {
   return (
     <ToastProvider>
       <ConfirmProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </ConfirmProvider>
     </ToastProvider>
   );

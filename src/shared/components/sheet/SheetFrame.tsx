@@ -71,7 +71,7 @@ export default function SheetFrame({
   // The content renders in a portal, outside the screen that provides these contexts.
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const { modalRef, requestClose, handleChange, handleDismiss } =
+  const { modalRef, isCovered, requestClose, handleChange, handleDismiss } =
     useSheetLifecycle(onClose, hasUnsavedChanges);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -127,6 +127,7 @@ export default function SheetFrame({
             <View
               role="dialog"
               aria-label={title}
+              aria-hidden={isCovered}
               onAccessibilityEscape={requestClose}
               style={styles.dialog}
             >

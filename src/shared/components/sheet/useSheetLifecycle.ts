@@ -1,10 +1,21 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useConfirmDiscard } from '../dialog/useConfirmDiscard';
+import { SheetStackContext } from './SheetContext';
 
 interface SheetLifecycle {
   modalRef: RefObject<BottomSheetModal | null>;
+  /** True while another sheet is presented above this one. */
+  isCovered: boolean;
   requestClose(): Promise<void>;
   handleChange(index: number): void;
   handleDismiss(): void;
@@ -19,6 +30,9 @@ export function useSheetLifecycle(
   // Unlike `modalRef`, this survives unmount.
   const presentedModalRef = useRef<BottomSheetModal>(null);
   const confirmDiscard = useConfirmDiscard();
+  const sheetId = useId();
+  const { sheetIds, pushSheet } = useContext(SheetStackContext);
+  const [isPresented, setIsPresented] = useState(false);
   // Null after unmount: the end of the exit animation must not close a sheet that has opened since.
   const propsRef = useRef<{ onClose(): void; hasUnsavedChanges: boolean }>(
     null,
@@ -35,6 +49,7 @@ export function useSheetLifecycle(
 
   // The library misses an unmount that precedes the entry animation, and opens the sheet anyway.
   const handleChange = useCallback((index: number) => {
+    setIsPresented(index >= 0);
     if (index >= 0 && !propsRef.current) {
       presentedModalRef.current?.dismiss();
     }
@@ -53,6 +68,11 @@ export function useSheetLifecycle(
     return () => Keyboard.dismiss();
   }, []);
 
+  useEffect(
+    () => (isPresented ? pushSheet(sheetId) : undefined),
+    [isPresented, pushSheet, sheetId],
+  );
+
   // The newest listener runs first, so Android's back button closes the top sheet.
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -68,5 +88,7 @@ export function useSheetLifecycle(
     return () => subscription.remove();
   }, [requestClose]);
 
-  return { modalRef, requestClose, handleChange, handleDismiss };
+  const isCovered = sheetIds.slice(0, -1).includes(sheetId);
+
+  return { modalRef, isCovered, requestClose, handleChange, handleDismiss };
 }
