@@ -19,6 +19,7 @@ export interface PhoneSettings {
   networkMode: NetworkMode;
   cameraPermission: CameraPermission;
   failsPushRegistration: boolean;
+  textSizePercent: '100' | '130' | '200';
 }
 
 /** What the panel and the end-to-end tests can do to the simulated phone. */

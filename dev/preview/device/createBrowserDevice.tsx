@@ -19,6 +19,7 @@ import {
 import BrowserDatePicker from './BrowserDatePicker';
 import { createBrowserFileCache } from './createBrowserFileCache';
 import { createBrowserStorage } from './createBrowserStorage';
+import { installTextScaling, setFontScale } from './textScaling';
 
 const SETTINGS_KEY = 'phone-settings';
 
@@ -27,6 +28,7 @@ function loadSettings(): PhoneSettings {
     networkMode: 'online',
     cameraPermission: 'granted',
     failsPushRegistration: false,
+    textSizePercent: '100',
     ...JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? '{}'),
   };
 }
@@ -59,8 +61,10 @@ export function createBrowserDevice(): {
     connectivity.set(networkMode !== 'airplane');
     camera.permission = settings.cameraPermission;
     push.failsRegistration = settings.failsPushRegistration;
+    setFontScale(Number(settings.textSizePercent) / 100);
   }
 
+  installTextScaling();
   applySettings();
   window.addEventListener('online', applySettings);
   window.addEventListener('offline', applySettings);

@@ -11,6 +11,10 @@ export default function DeviceSection({ controls }: Props) {
     controls,
     'networkMode',
   );
+  const [textSizePercent, setTextSizePercent] = usePhoneSetting(
+    controls,
+    'textSizePercent',
+  );
   return (
     <section>
       <h2>Phone</h2>
@@ -23,6 +27,12 @@ export default function DeviceSection({ controls }: Props) {
         }}
         value={networkMode}
         onChange={setNetworkMode}
+      />
+      <Choice
+        label="Text size"
+        labelsByValue={{ 100: '100%', 130: '130%', 200: '200%' }}
+        value={textSizePercent}
+        onChange={setTextSizePercent}
       />
       <label>
         <input
