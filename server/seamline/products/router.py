@@ -106,5 +106,5 @@ async def get_target_template(
     _user: ManagerUser,
     garment_type: Annotated[Name, Query(alias="garmentType")],
 ) -> list[TargetTemplate]:
-    """The target names and tolerances, without values, of the last product of this type."""
+    """Target names and tolerances, without values, from this type's last product with targets."""
     return await queries.load_target_template(session, garment_type)

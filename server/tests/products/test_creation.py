@@ -172,6 +172,15 @@ def test_template_has_names_and_tolerances_of_the_last_product_of_the_type(facto
     assert read_json(response) == [{"name": "Chest", "tolerance": 0.6, "unit": "cm"}]
 
 
+def test_template_skips_later_products_without_targets(factory, manager_client):
+    create_products(manager_client, factory, ["A"], targets=[CHEST_TARGET])
+    create_products(manager_client, factory, ["B"])
+
+    response = manager_client.get("/target-template", params={"garmentType": "Jacket"})
+
+    assert [target["name"] for target in read_json(response)] == ["Chest"]
+
+
 def test_template_of_an_unknown_type_is_empty(manager_client):
     assert read_json(manager_client.get("/target-template", params={"garmentType": "Cape"})) == []
 
