@@ -21,6 +21,7 @@ from seamline.products.status import build_status_condition
 from seamline.schemas import MAX_BATCH_SIZE, ApiModel, ProductId, ShortText
 from seamline.scope import build_scope_condition
 from seamline.staff.models import User
+from seamline.text_normalization import normalize_product_id
 from seamline.text_search import build_search_condition
 
 DUE_DATE_CURSOR = TypeAdapter(tuple[date, ProductId])
@@ -43,6 +44,11 @@ class ProductSearch(ApiModel):
     order_id: UUID | None = None
     cursor: str | None = None
     limit: Annotated[int, Field(ge=1, le=MAX_BATCH_SIZE)] = DEFAULT_PAGE_SIZE
+
+    @property
+    def id_query(self) -> str:
+        """`query` as a stored ID spells it. `lower` alone does not match "ß" with "SS"."""
+        return normalize_product_id(self.query)
 
     @property
     def sorts_by_approval(self) -> bool:
@@ -98,7 +104,7 @@ async def _can_scan_in_order(
         Order.id == sample.c.order_id
     )
     matches = select(sample.c.id).where(
-        build_search_condition(sample.c.id, search.query) | order_matches.scalar_subquery()
+        build_search_condition(sample.c.id, search.id_query) | order_matches.scalar_subquery()
     )
     return await session.scalar(matches.limit(1)) is not None
 
@@ -115,7 +121,7 @@ async def render_product_page(
         # Separate branches let each match use its own index and stop at the limit. OR would not.
         matching_orders = select(Order.id).where(build_order_search_condition(search.query))
         branches = [
-            candidates.where(build_search_condition(Product.id, search.query)),
+            candidates.where(build_search_condition(Product.id, search.id_query)),
             candidates.where(Product.order_id.in_(matching_orders)),
         ]
     if not await _can_scan_in_order(session, search, candidates):
