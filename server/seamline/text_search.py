@@ -1,11 +1,16 @@
 """Case-insensitive substring search on trigram indexes."""
 
+import re
+
 from sqlalchemy import ColumnElement, Index, SQLColumnExpression, func
 
 # A trigram index cannot serve a shorter substring, but it can serve a shorter prefix.
 MIN_SUBSTRING_LENGTH = 3
 
 LIKE_ESCAPES = str.maketrans({"\\": r"\\", "%": r"\%", "_": r"\_"})
+
+# An apostrophe inside a word separates too, because keyboards type either U+0027 or U+2019.
+WORD_SEPARATORS = re.compile(r"\s+|(?<=\w)['\u2019](?=\w)")
 
 
 def create_search_index(name: str, column: SQLColumnExpression[str]) -> Index:
@@ -19,7 +24,8 @@ def create_search_index(name: str, column: SQLColumnExpression[str]) -> Index:
 
 
 def build_search_condition(column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
-    """Match `query` literally, as a substring or, if it is short, as a prefix."""
+    """Match the words of `query` literally and in order; a short `query` must be a prefix."""
     leading_wildcard = "%" if len(query) >= MIN_SUBSTRING_LENGTH else ""
-    pattern = f"{leading_wildcard}{query.translate(LIKE_ESCAPES)}%"
+    words = WORD_SEPARATORS.split(query.translate(LIKE_ESCAPES))
+    pattern = f"{leading_wildcard}{'%'.join(words)}%"
     return func.lower(column).like(func.lower(pattern))

@@ -100,6 +100,15 @@ def test_query_matches_id_order_number_and_customer(factory, manager_client, que
     assert search_ids(manager_client, query=query) == ["JK-77"]
 
 
+@pytest.mark.parametrize("query", ["uni 58", "mrs brien", "O'Brien", "O\u2019Brien"])
+def test_query_matches_words_across_other_separators(factory, manager_client, query):
+    order = factory.create_order(customer_ref="Mrs. O\u2019Brien")
+    factory.create_product(id="UNI-058", order_id=order.id)
+    factory.create_product(id="UNI-059")
+
+    assert search_ids(manager_client, query=query) == ["UNI-058"]
+
+
 def test_query_under_3_characters_matches_prefixes_only(factory, manager_client):
     factory.create_product(id="XY-1")
     factory.create_product(id="1-XY")

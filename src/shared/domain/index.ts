@@ -7,5 +7,6 @@ export * from './roles';
 export * from './staffDirectory';
 export * from './status';
 export * from './statusFilters';
+export * from './textSearch';
 export * from './workload';
 export * from './workshopDate';

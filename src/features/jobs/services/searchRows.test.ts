@@ -10,13 +10,22 @@ const context = {
 describe('searchRows', () => {
   const rows = [
     buildRow({ id: 'JK-7', orderNumber: 'A100', customerRef: 'José Muñoz' }),
-    buildRow({ id: 'TR/5%', orderNumber: 'B200', customerRef: 'Hotel Marlow' }),
+    buildRow({
+      id: 'TR/5%',
+      orderNumber: 'B200',
+      customerRef: 'Hotel O’Neill',
+    }),
   ];
 
   test.each([
     ['  jk-7 ', ['JK-7']],
     ['b20', ['TR/5%']],
     ['MUÑOZ', ['JK-7']],
+    ['munoz', ['JK-7']],
+    ['jk 7', ['JK-7']],
+    ['jk ٧', ['JK-7']],
+    ["o'neill hotel", ['TR/5%']],
+    ['jk hotel', []],
     ['%', ['TR/5%']],
     ['.*', []],
     ['7A100', []],

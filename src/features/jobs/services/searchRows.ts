@@ -1,10 +1,12 @@
 import type { ProductRow } from '../../../shared/api';
 import {
+  createTextMatcher,
   filterRows,
   indexById,
   isApprovedSince,
   isOpen,
   matchesStatusFilter,
+  normalizeSearchText,
   type ProductFilters,
   type StatusFilter,
   type StatusFilterContext,
@@ -13,19 +15,21 @@ import {
 export interface SearchCriteria {
   filters: ProductFilters;
   status: StatusFilter;
-  /** Matches part of the product ID, order number or customer reference, in any case. */
+  /** Each word must be part of the product ID, order number or customer reference. */
   query: string;
   /** If set, only rows approved at or after this timestamp match. */
   approvedSince?: string;
 }
 
-/** Rows are immutable, so each is lower-cased once rather than on every keystroke. */
+/** Rows are immutable, so each is normalized once rather than on every keystroke. */
 const searchTextByRow = new WeakMap<ProductRow, string>();
 
 function getSearchText(row: ProductRow): string {
   let text = searchTextByRow.get(row);
   if (text === undefined) {
-    text = `${row.id}\n${row.orderNumber}\n${row.customerRef}`.toLowerCase();
+    text = normalizeSearchText(
+      `${row.id} ${row.orderNumber} ${row.customerRef}`,
+    );
     searchTextByRow.set(row, text);
   }
   return text;
@@ -37,10 +41,10 @@ export function searchRows(
   { filters, status, query, approvedSince }: SearchCriteria,
   context: StatusFilterContext,
 ): ProductRow[] {
-  const searchTerm = query.trim().toLowerCase();
+  const matchesQuery = createTextMatcher(query);
   return filterRows(rows, filters, context.staff).filter(
     row =>
-      (!searchTerm || getSearchText(row).includes(searchTerm)) &&
+      (!query || matchesQuery(getSearchText(row))) &&
       matchesStatusFilter(row, status, context) &&
       (!approvedSince || isApprovedSince(row, approvedSince)),
   );
