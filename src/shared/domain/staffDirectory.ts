@@ -51,3 +51,22 @@ export function isAssigneeAvailable(
     id => staff.employeesById.get(id)?.active,
   );
 }
+
+/** Returns the employee, or the team's members, without the deactivated ones. */
+export function listActiveMembers(
+  staff: StaffDirectory,
+  assignee: Assignee,
+): Employee[] {
+  return getAssignedEmployeeIds(staff, assignee).flatMap(id => {
+    const employee = staff.employeesById.get(id);
+    return employee?.active ? [employee] : [];
+  });
+}
+
+/** Returns the ID of the only department, or an empty string if there is a choice. */
+export function getDefaultDepartmentId(
+  departments: readonly Department[],
+): string {
+  const [firstDepartment, secondDepartment] = departments;
+  return firstDepartment && !secondDepartment ? firstDepartment.id : '';
+}

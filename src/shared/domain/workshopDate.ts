@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns';
+
 function formatDate(instant: Date, timeZone?: string): string {
   // The locale is fixed because only its month/day/year order is used.
   const [month, day, year] = instant
@@ -19,4 +21,9 @@ export function getWorkshopDate(instant: Date, timeZone?: string): string {
     // Hermes uses the system's time zone list, and an older phone lacks newer names such as Europe/Kyiv.
     return formatDate(instant);
   }
+}
+
+/** Returns the calendar date, as `YYYY-MM-DD`, that `date` has in the phone's time zone. */
+export function formatCalendarDate(date: Date): string {
+  return lightFormat(date, 'yyyy-MM-dd');
 }

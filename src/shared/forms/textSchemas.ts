@@ -9,15 +9,16 @@ export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
 }
 
-/** Single-line text that may be empty. */
-export function createShortTextSchema(): z.ZodString {
+export function createTextSchema(maximumLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(
-      MAXIMUM_NAME_LENGTH,
-      i18n.t('form.tooLong', { count: MAXIMUM_NAME_LENGTH }),
-    );
+    .max(maximumLength, i18n.t('form.tooLong', { count: maximumLength }));
+}
+
+/** Single-line text that may be empty. */
+export function createShortTextSchema(): z.ZodString {
+  return createTextSchema(MAXIMUM_NAME_LENGTH);
 }
 
 export function createNameSchema(requiredMessage: string): z.ZodString {

@@ -1,10 +1,10 @@
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import type { AssigneeType, Employee } from '../../../shared/api';
+import type { AssigneeType } from '../../../shared/api';
 import {
   EMPTY_WORKLOAD,
-  getAssignedEmployeeIds,
+  listActiveMembers,
   type Assignee,
   type StaffDirectory,
   type Workload,
@@ -33,16 +33,6 @@ function listDistinctSkills(owners: readonly { skills: string[] }[]): string[] {
     owners.flatMap(owner => owner.skills),
     normalizeText,
   );
-}
-
-function listActiveMembers(
-  staff: StaffDirectory,
-  assignee: Assignee,
-): Employee[] {
-  return getAssignedEmployeeIds(staff, assignee).flatMap(id => {
-    const employee = staff.employeesById.get(id);
-    return employee?.active ? [employee] : [];
-  });
 }
 
 /** Returns the department's available employees or teams, fewest active jobs first, then by name. */

@@ -1,7 +1,11 @@
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
-import type { Priority, ProductRow } from '../../../shared/api';
-import { computeWorkloads, type StaffDirectory } from '../../../shared/domain';
+import type { ProductRow } from '../../../shared/api';
+import {
+  computeWorkloads,
+  PRIORITY_RANKS,
+  type StaffDirectory,
+} from '../../../shared/domain';
 import { isAssignedTo, type Allocation } from './assignmentRequests';
 import type { Candidate } from './candidates';
 
@@ -12,13 +16,6 @@ export interface Share extends Allocation {
   /** How many of the distributed rows the assignee receives. */
   quota: number;
 }
-
-const PRIORITY_RANKS: Record<Priority, number> = {
-  urgent: 0,
-  high: 1,
-  normal: 2,
-  low: 3,
-};
 
 /** Returns empty shares whose quotas add up to `rows.length` and level the workloads. */
 function createShares(

@@ -1,12 +1,9 @@
-import type { Priority, ProductRow } from '../../../shared/api';
-import { getProductStatus, isOpen } from '../../../shared/domain';
-
-const PRIORITY_RANKS: Record<Priority, number> = {
-  urgent: 0,
-  high: 1,
-  normal: 2,
-  low: 3,
-};
+import type { ProductRow } from '../../../shared/api';
+import {
+  getProductStatus,
+  isOpen,
+  PRIORITY_RANKS,
+} from '../../../shared/domain';
 
 /** Compares by code unit: `localeCompare` is too slow on Hermes for thousands of rows. */
 function compareStrings(a: string, b: string): number {

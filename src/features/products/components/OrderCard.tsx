@@ -7,7 +7,7 @@ import {
   LabeledValue,
   ListRow,
 } from '../../../shared/components';
-import { getAssignedEmployeeIds } from '../../../shared/domain';
+import { listActiveMembers } from '../../../shared/domain';
 import { formatDate } from '../../../shared/i18n';
 import { useStaff } from '../../../shared/sync';
 
@@ -26,10 +26,7 @@ export default function OrderCard({ row, onOpenOrder }: Props) {
   const department = staff.departmentsById.get(row.departmentId);
   const memberNames =
     row.job?.assigneeType === 'team'
-      ? getAssignedEmployeeIds(staff, row.job).flatMap(id => {
-          const employee = staff.employeesById.get(id);
-          return employee?.active ? [employee.name] : [];
-        })
+      ? listActiveMembers(staff, row.job).map(({ name }) => name)
       : [];
   return (
     <Card>

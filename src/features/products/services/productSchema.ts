@@ -4,6 +4,7 @@ import {
   collapseWhitespace,
   createNameSchema,
   createShortTextSchema,
+  createTextSchema,
 } from '../../../shared/forms';
 import { i18n } from '../../../shared/i18n';
 import { parseMeasurement } from './parseMeasurement';
@@ -81,13 +82,7 @@ export const productSchema = z
     customerRef: createShortTextSchema(),
     departmentId: z.string().min(1, t('form.departmentRequired')),
     garmentType: createNameSchema(t('form.garmentTypeRequired')),
-    instructions: z
-      .string()
-      .trim()
-      .max(
-        MAXIMUM_INSTRUCTIONS_LENGTH,
-        i18n.t('form.tooLong', { count: MAXIMUM_INSTRUCTIONS_LENGTH }),
-      ),
+    instructions: createTextSchema(MAXIMUM_INSTRUCTIONS_LENGTH),
     dueDate: z.string().min(1, t('form.dueDateRequired')),
     priority: z.enum(PRIORITIES),
     targets: z.array(targetSchema).superRefine(checkTargets),

@@ -7,6 +7,7 @@ import type {
   ProductRow,
   ProductUpdate,
 } from '../../../shared/api';
+import { getDefaultDepartmentId } from '../../../shared/domain';
 import { listIds, NEW_ORDER_ID, type ProductValues } from './productSchema';
 import { toDraft, toTargets } from './targetDrafts';
 
@@ -19,7 +20,7 @@ interface Defaults {
 export function createInitialValues({
   id = '',
   order,
-  departments: [firstDepartment, ...otherDepartments],
+  departments,
 }: Defaults): ProductValues {
   return {
     id,
@@ -27,10 +28,7 @@ export function createInitialValues({
     orderId: order?.id ?? '',
     orderNumber: order?.orderNumber ?? '',
     customerRef: order?.customerRef ?? '',
-    departmentId:
-      firstDepartment && otherDepartments.length === 0
-        ? firstDepartment.id
-        : '',
+    departmentId: getDefaultDepartmentId(departments),
     garmentType: '',
     instructions: '',
     dueDate: order?.dueDate ?? '',

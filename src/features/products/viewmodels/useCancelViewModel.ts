@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { createTextSchema } from '../../../shared/forms';
 import { i18n } from '../../../shared/i18n';
 import { useIsOnline } from '../../../shared/sync';
 import { useErrorMessage } from '../../../shared/workshop';
@@ -8,14 +9,10 @@ import { useErrorMessage } from '../../../shared/workshop';
 const MAXIMUM_REASON_LENGTH = 500;
 
 const cancellationSchema = z.object({
-  reason: z
-    .string()
-    .trim()
-    .min(1, i18n.t('products:cancellation.reasonRequired'))
-    .max(
-      MAXIMUM_REASON_LENGTH,
-      i18n.t('form.tooLong', { count: MAXIMUM_REASON_LENGTH }),
-    ),
+  reason: createTextSchema(MAXIMUM_REASON_LENGTH).min(
+    1,
+    i18n.t('products:cancellation.reasonRequired'),
+  ),
 });
 
 export interface CancelOptions {

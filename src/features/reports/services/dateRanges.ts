@@ -2,7 +2,6 @@ import {
   differenceInCalendarDays,
   endOfMonth,
   endOfYear,
-  lightFormat,
   parseISO,
   startOfMonth,
   startOfYear,
@@ -10,6 +9,7 @@ import {
   subMonths,
   subYears,
 } from 'date-fns';
+import { formatCalendarDate } from '../../../shared/domain';
 
 export const MAX_RANGE_DAYS = 366;
 
@@ -43,8 +43,8 @@ export const RANGE_PRESETS = Object.keys(boundsByPreset) as RangePreset[];
 export function getPresetRange(preset: RangePreset, today: string): DateRange {
   const [start, end] = boundsByPreset[preset](parseISO(today));
   return {
-    startDate: lightFormat(start, 'yyyy-MM-dd'),
-    endDate: lightFormat(end, 'yyyy-MM-dd'),
+    startDate: formatCalendarDate(start),
+    endDate: formatCalendarDate(end),
   };
 }
 

@@ -1,7 +1,7 @@
-import { lightFormat } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import type { PairingCode } from '../../../shared/api';
 import { Button, Column, Sheet, Text } from '../../../shared/components';
+import { formatCalendarDate } from '../../../shared/domain';
 import { formatDate, formatTime } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session';
 import QrCode from './QrCode';
@@ -21,7 +21,7 @@ export default function PairingSheet({
 }: Props) {
   const { t } = useTranslation('staff');
   const { serverUrl } = useSession();
-  const localExpiryDate = lightFormat(expiresAt, 'yyyy-MM-dd');
+  const localExpiryDate = formatCalendarDate(new Date(expiresAt));
   return (
     <Sheet
       isOpen

@@ -6,7 +6,10 @@ import type {
   Team,
   User,
 } from '../../../shared/api';
-import type { StaffDirectory } from '../../../shared/domain';
+import {
+  getDefaultDepartmentId,
+  type StaffDirectory,
+} from '../../../shared/domain';
 import { createNameSchema, MAXIMUM_NAME_LENGTH } from '../../../shared/forms';
 import { i18n } from '../../../shared/i18n';
 import { parseEmail } from '../../auth';
@@ -96,12 +99,6 @@ export function createUserSchema() {
       path: ['departmentId'],
       message: i18n.t('staff:departmentField.required'),
     });
-}
-
-/** Returns the ID of the only department, or an empty string if there is a choice. */
-function getDefaultDepartmentId(departments: readonly Department[]): string {
-  const [firstDepartment, secondDepartment] = departments;
-  return firstDepartment && !secondDepartment ? firstDepartment.id : '';
 }
 
 export function getEmployeeValues(

@@ -1,6 +1,6 @@
-import { lightFormat } from 'date-fns';
 import { Keyboard } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
+import { formatCalendarDate } from '../../domain';
 import { useDisclosure } from '../../hooks';
 import { formatDate, type DateStyle } from '../../i18n';
 import PickerField, { type PickerAppearanceProps } from './PickerField';
@@ -39,7 +39,7 @@ export default function DateField({
       {picker.isOpen && (
         <DatePicker
           label={fieldProps.label}
-          value={value || minimumDate || lightFormat(new Date(), 'yyyy-MM-dd')}
+          value={value || minimumDate || formatCalendarDate(new Date())}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onCancel={picker.close}

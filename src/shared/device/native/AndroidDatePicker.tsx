@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { formatCalendarDate } from '../../domain';
 import type { DatePickerProps } from '../types';
-import { convertToPickerDates, formatCalendarDate } from './pickerDates';
+import { convertToPickerDates } from './pickerDates';
 
 /** The library's component resets the selection whenever its parent renders, so this opens the dialog once. */
 export default function AndroidDatePicker(props: DatePickerProps) {

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Row, Text } from '../../components';
+import { formatCalendarDate } from '../../domain';
 import { createStyles, SCRIM_OPACITY, useTheme } from '../../theme';
 import type { DatePickerProps } from '../types';
-import { convertToPickerDates, formatCalendarDate } from './pickerDates';
+import { convertToPickerDates } from './pickerDates';
 
 /** iOS has a calendar view but no dialog. Turning its month wheel changes the value, so Done confirms. */
 export default function IosDatePicker(props: DatePickerProps) {

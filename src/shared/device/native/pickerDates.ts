@@ -1,4 +1,4 @@
-import { clamp, endOfDay, lightFormat, parseISO, setHours } from 'date-fns';
+import { clamp, endOfDay, parseISO, setHours } from 'date-fns';
 import { maxTime, minTime } from 'date-fns/constants';
 import type { DatePickerProps } from '../types';
 
@@ -27,8 +27,4 @@ export function convertToPickerDates(props: DatePickerProps): PickerDates {
     minimumDate,
     maximumDate,
   };
-}
-
-export function formatCalendarDate(date: Date): string {
-  return lightFormat(date, 'yyyy-MM-dd');
 }
