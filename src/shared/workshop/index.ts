@@ -2,5 +2,6 @@ export { default as ChangeCard } from './ChangeCard';
 export { default as ChangeSummary } from './ChangeSummary';
 export { default as PriorityLabel } from './PriorityLabel';
 export { default as SyncBadge } from './SyncBadge';
-export { useChangeDescription } from './useChangeDescription';
 export { useErrorMessage } from './useErrorMessage';
+export { useErrorState } from './useErrorState';
+export { usePriorityOptions } from './usePriorityOptions';

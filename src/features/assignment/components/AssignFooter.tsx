@@ -5,7 +5,7 @@ import {
   Grid,
   SelectField,
 } from '../../../shared/components';
-import { PRIORITIES } from '../../../shared/domain';
+import { usePriorityOptions } from '../../../shared/workshop';
 import type { AssignViewModel } from '../viewmodels/useAssignViewModel';
 
 interface Props {
@@ -13,7 +13,8 @@ interface Props {
 }
 
 export default function AssignFooter({ model }: Props) {
-  const { t } = useTranslation(['assignment', 'common']);
+  const { t } = useTranslation('assignment');
+  const priorityOptions = usePriorityOptions();
   return (
     <>
       <Grid>
@@ -29,10 +30,7 @@ export default function AssignFooter({ model }: Props) {
           isCompact
           label={t('priority')}
           placeholder={t('mixedValue')}
-          options={PRIORITIES.map(value => ({
-            value,
-            label: t(`common:priority.${value}`),
-          }))}
+          options={priorityOptions}
           value={model.priority}
           onChange={priority => model.updateSchedule({ priority })}
         />

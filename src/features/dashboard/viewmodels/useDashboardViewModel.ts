@@ -17,7 +17,7 @@ import {
   useToday,
   useWorkingSetStatus,
 } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 import { useUnreadCount } from '../../notifications';
 import {
   computeDashboardSummary,
@@ -34,7 +34,7 @@ const SETUP_ROUTES = {
 export function useDashboardViewModel() {
   const { t } = useTranslation('dashboard');
   const navigation = useAppNavigation();
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   const canManageStaff = isAdmin(useCurrentUser());
   const sync = useWorkingSetStatus();
   const rows = useProducts();
@@ -73,9 +73,7 @@ export function useDashboardViewModel() {
   return {
     sync,
     syncLabel: getSyncLabel(),
-    error: sync.loadError
-      ? { message: getErrorMessage(sync.loadError), onRetry: sync.refresh }
-      : null,
+    error: getErrorState(sync.loadError, sync.refresh),
     unreadCount: useUnreadCount(),
     menu: useDisclosure(),
     rows,

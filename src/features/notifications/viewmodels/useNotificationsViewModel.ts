@@ -1,6 +1,6 @@
 import { useAppNavigation } from '../../../shared/navigation';
 import { useWorkspace } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 import type { InboxItem } from '../services/inbox';
 import { markRead } from '../services/markRead';
 import { useInbox } from './useInbox';
@@ -8,7 +8,7 @@ import { useInbox } from './useInbox';
 export function useNotificationsViewModel() {
   const workspace = useWorkspace();
   const navigation = useAppNavigation();
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   const { query, items, unreadItems } = useInbox();
 
   function markItemsRead(readItems: InboxItem[]): void {
@@ -24,7 +24,7 @@ export function useNotificationsViewModel() {
     isLoading: query.isPending,
     isFetching: query.isFetching,
     error: query.isLoadingError
-      ? { message: getErrorMessage(query.error), onRetry: query.refetch }
+      ? getErrorState(query.error, query.refetch)
       : null,
     refresh: query.refetch,
     markAllRead: () => markItemsRead(unreadItems),

@@ -1,13 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '../../../shared/api';
 import { getOrderQuery, useApi } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 import { findListedOrder } from '../services/orderQueries';
 
 /** The newest copy of an order that the phone holds. Without `orderId`, nothing is fetched. */
 export function useOrder(orderId = '') {
   const api = useApi();
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   const query = useQuery({
     ...getOrderQuery(api, orderId),
     enabled: orderId !== '',
@@ -30,13 +30,7 @@ export function useOrder(orderId = '') {
     layoutProps: {
       isLoading: !order && query.isLoading,
       isFetching: Boolean(order) && query.isFetching,
-      error:
-        !order && query.error
-          ? {
-              message: getErrorMessage(query.error),
-              onRetry: () => query.refetch(),
-            }
-          : null,
+      error: order ? null : getErrorState(query.error, () => query.refetch()),
     },
   };
 }

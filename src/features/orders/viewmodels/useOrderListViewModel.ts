@@ -8,7 +8,7 @@ import { useDebouncedValue } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCurrentUser } from '../../../shared/session';
 import { useApi, useIsOnline, useToday } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 import { getOrderListQuery } from '../services/orderQueries';
 import { searchOrders } from '../services/searchOrders';
 
@@ -16,7 +16,7 @@ export function useOrderListViewModel() {
   const { t } = useTranslation('orders');
   const api = useApi();
   const navigation = useAppNavigation();
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   const isOnline = useIsOnline();
   const canManage = isManagerOrAdmin(useCurrentUser());
   const [queryText, setQueryText] = useState('');
@@ -72,7 +72,7 @@ export function useOrderListViewModel() {
     isFetching: orders.length > 0 && list.isFetching,
     isLoadingMore: list.isFetchingNextPage,
     error: isErrorShown
-      ? { message: getErrorMessage(list.error), onRetry: () => list.refetch() }
+      ? getErrorState(list.error, () => list.refetch())
       : null,
     refresh: () => list.refetch(),
     loadMore(): void {

@@ -6,8 +6,8 @@ import {
   Grid,
   SelectField,
 } from '../../../shared/components';
-import { PRIORITIES } from '../../../shared/domain';
 import { useStaff } from '../../../shared/sync';
+import { usePriorityOptions } from '../../../shared/workshop';
 import type { ProductForm } from '../viewmodels/useProductForm';
 import GarmentTypeField from './GarmentTypeField';
 import OrderField from './OrderField';
@@ -20,7 +20,8 @@ interface Props {
 
 /** Every field except the ID and the quantity, which only a creation has. */
 export default function ProductFields({ form, isDepartmentLocked }: Props) {
-  const { t } = useTranslation(['products', 'common']);
+  const { t } = useTranslation('products');
+  const priorityOptions = usePriorityOptions();
   const { departments } = useStaff();
   const { control } = form;
   const lockHint = isDepartmentLocked ? t('form.departmentLocked') : undefined;
@@ -65,10 +66,7 @@ export default function ProductFields({ form, isDepartmentLocked }: Props) {
           render={({ field }) => (
             <SelectField
               label={t('form.priority')}
-              options={PRIORITIES.map(value => ({
-                value,
-                label: t(`common:priority.${value}`),
-              }))}
+              options={priorityOptions}
               value={field.value}
               onChange={field.onChange}
             />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../shared/api';
 import type { ErrorStateProps } from '../../../shared/components';
 import { useIsOnline, type useProduct } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 
 /** Returns why the product cannot be shown, or null if it is loaded or loading. */
 export function useProductError({
@@ -12,7 +12,7 @@ export function useProductError({
 }: ReturnType<typeof useProduct>): ErrorStateProps | null {
   const { t } = useTranslation('products');
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   if (row) {
     return null;
   }
@@ -30,5 +30,5 @@ export function useProductError({
       message: t('detail.unavailableOffline.message'),
     };
   }
-  return error && { message: getErrorMessage(error), onRetry: refetch };
+  return getErrorState(error, refetch);
 }

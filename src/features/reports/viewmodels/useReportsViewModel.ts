@@ -5,7 +5,7 @@ import { hasErrorCode } from '../../../shared/api';
 import type { ErrorStateProps } from '../../../shared/components';
 import { formatDateRange } from '../../../shared/i18n';
 import { useApi, useIsOnline, useToday } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 import {
   getApprovalReportQuery,
   getPendingReportQuery,
@@ -20,7 +20,7 @@ export function useReportsViewModel() {
   const api = useApi();
   const today = useToday();
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   const exportCsv = useCsvExport();
   const filters = useReportFilters(today);
   const [type, setType] = useState<ReportType>('output');
@@ -56,7 +56,7 @@ export function useReportsViewModel() {
         onRetry,
       };
     }
-    return query.error && { message: getErrorMessage(query.error), onRetry };
+    return getErrorState(query.error, onRetry);
   }
 
   const error = describeError();

@@ -6,7 +6,7 @@ import {
 } from '../../../shared/navigation';
 import { useCurrentUser } from '../../../shared/session';
 import { useStaff, useWorkingSetStatus } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 import {
   listDepartmentEntries,
   listEmployeeEntries,
@@ -19,7 +19,7 @@ import { useUsers } from './useUsers';
 
 export function useStaffViewModel() {
   const navigation = useAppNavigation();
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   const initialTab = useRouteParameters<'Staff'>()?.tab;
   const [tab, setTab] = useState<StaffTab>(initialTab ?? 'employees');
   const [query, setQuery] = useState('');
@@ -59,9 +59,7 @@ export function useStaffViewModel() {
   const staffLoadProps = {
     isLoading: !sync.isLoaded && !sync.loadError,
     isFetching: sync.isLoaded && sync.isSyncing,
-    error: sync.loadError
-      ? { message: getErrorMessage(sync.loadError), onRetry: sync.refresh }
-      : null,
+    error: getErrorState(sync.loadError, sync.refresh),
   };
 
   return {

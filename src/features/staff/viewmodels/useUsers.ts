@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useApi } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 import { getUsersQuery } from '../services/staffQueries';
 
 export function useUsers(isEnabled: boolean) {
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   const query = useQuery({ ...getUsersQuery(useApi()), enabled: isEnabled });
   const refresh = () => query.refetch();
   return {
@@ -15,7 +15,7 @@ export function useUsers(isEnabled: boolean) {
       isFetching: query.isRefetching,
       error:
         isEnabled && query.isLoadingError
-          ? { message: getErrorMessage(query.error), onRetry: refresh }
+          ? getErrorState(query.error, refresh)
           : null,
     },
   };
