@@ -1,17 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../../shared/api';
-import {
-  Banner,
-  Button,
-  Row,
-  Text,
-  useToast,
-} from '../../../shared/components';
-import { useErrorMessage } from '../../../shared/workshop';
-import { CODE_LENGTH, parseCode } from '../services/signInInput';
-import { useResendCountdown } from '../viewmodels/useResendCountdown';
-import { useStepRequest } from '../viewmodels/useStepRequest';
+import { Banner, Button, Row, Text } from '../../../shared/components';
+import { useCodeStep } from '../viewmodels/useCodeStep';
 import CodeInput from './CodeInput';
 import StepHeading from './StepHeading';
 
@@ -29,38 +18,7 @@ export default function CodeStep({
   onChangeEmail,
 }: Props) {
   const { t } = useTranslation('auth');
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage();
-  const [code, setCode] = useState('');
-  const countdown = useResendCountdown();
-  const request = useStepRequest(error =>
-    hasErrorCode(error, 'rate_limited') && error.field === 'code'
-      ? t('code.tooManyAttempts')
-      : getErrorMessage(error),
-  );
-
-  const submit = (digits: string) =>
-    request.run(async () =>
-      digits.length === CODE_LENGTH
-        ? onSubmit(digits)
-        : request.setError(t('code.incomplete')),
-    );
-
-  function changeCode(input: string): void {
-    const digits = parseCode(input);
-    setCode(digits);
-    if (digits.length === CODE_LENGTH && digits !== code) {
-      submit(digits);
-    }
-  }
-
-  const resend = () =>
-    request.run(async () => {
-      await onResend();
-      setCode('');
-      countdown.restart();
-      toast.show({ message: t('code.resent') });
-    });
+  const model = useCodeStep(onSubmit, onResend);
 
   return (
     <>
@@ -72,15 +30,15 @@ export default function CodeStep({
       </StepHeading>
       <CodeInput
         label={t('code.label')}
-        value={code}
-        isInvalid={Boolean(request.error)}
-        onChangeText={changeCode}
+        value={model.code}
+        isInvalid={Boolean(model.error)}
+        onChangeText={model.changeCode}
       />
-      {request.error && <Banner tone="error" message={request.error} />}
+      {model.error && <Banner tone="error" message={model.error} />}
       <Button
         label={t('code.submit')}
-        isLoading={request.isPending}
-        onPress={() => submit(code)}
+        isLoading={model.isPending}
+        onPress={model.submit}
       />
       <Row justify="space-between" isWrapping>
         <Button
@@ -88,12 +46,16 @@ export default function CodeStep({
           label={t('code.changeEmail')}
           onPress={onChangeEmail}
         />
-        {countdown.remainingSeconds > 0 ? (
+        {model.remainingSeconds > 0 ? (
           <Text variant="bodySmall" tone="muted" isTabular>
-            {t('code.resendIn', { count: countdown.remainingSeconds })}
+            {t('code.resendIn', { count: model.remainingSeconds })}
           </Text>
         ) : (
-          <Button variant="text" label={t('code.resend')} onPress={resend} />
+          <Button
+            variant="text"
+            label={t('code.resend')}
+            onPress={model.resend}
+          />
         )}
       </Row>
     </>

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../../shared/api';
 import { Banner, Button, TextField } from '../../../shared/components';
-import { useErrorMessage } from '../../../shared/workshop';
-import { parseEmail } from '../services/signInInput';
-import { useStepRequest } from '../viewmodels/useStepRequest';
+import { useEmailStep } from '../viewmodels/useEmailStep';
 import StepHeading from './StepHeading';
 
 interface Props {
@@ -20,18 +17,7 @@ export default function EmailStep({
   onSubmit,
 }: Props) {
   const { t } = useTranslation('auth');
-  const getErrorMessage = useErrorMessage();
-  const request = useStepRequest(error =>
-    hasErrorCode(error, 'invalid_input')
-      ? t('email.invalid')
-      : getErrorMessage(error),
-  );
-
-  const submit = () =>
-    request.run(async () => {
-      const address = parseEmail(email);
-      return address ? onSubmit(address) : request.setError(t('email.invalid'));
-    });
+  const model = useEmailStep(email, onSubmit);
 
   return (
     <>
@@ -41,8 +27,8 @@ export default function EmailStep({
         label={t('email.label')}
         value={email}
         onChangeText={onChangeEmail}
-        onSubmitEditing={submit}
-        error={request.error}
+        onSubmitEditing={model.submit}
+        error={model.error}
         inputMode="email"
         enterKeyHint="send"
         autoComplete="email"
@@ -51,8 +37,8 @@ export default function EmailStep({
       />
       <Button
         label={t('email.submit')}
-        isLoading={request.isPending}
-        onPress={submit}
+        isLoading={model.isPending}
+        onPress={model.submit}
       />
     </>
   );

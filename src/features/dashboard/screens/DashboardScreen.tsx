@@ -19,18 +19,6 @@ export default function DashboardScreen() {
   const model = useDashboardViewModel();
   const { sync, summary, setupStep, menu } = model;
 
-  function getWorkloadNotice(): string | null {
-    if (!model.hasEmployees) {
-      return t(
-        model.canManageStaff ? 'workload.noEmployees' : 'workload.askAdmin',
-      );
-    }
-    if (summary.workloads.length === 0) {
-      return t('workload.noMatches');
-    }
-    return model.hasJobs ? null : t('jobs:empty.noJobs');
-  }
-
   return (
     <>
       <ScreenLayout
@@ -116,7 +104,7 @@ export default function DashboardScreen() {
             <CountTiles counts={summary.counts} onPress={model.openStatus} />
             <WorkloadCard
               workloads={summary.workloads}
-              notice={getWorkloadNotice()}
+              notice={model.workloadNotice}
               onPressEmployee={model.openEmployeeJobs}
               onAddEmployee={
                 model.canManageStaff && !model.hasEmployees

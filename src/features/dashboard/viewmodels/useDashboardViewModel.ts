@@ -32,7 +32,7 @@ const SETUP_ROUTES = {
 } as const;
 
 export function useDashboardViewModel() {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'jobs']);
   const navigation = useAppNavigation();
   const getErrorState = useErrorState();
   const canManageStaff = isAdmin(useCurrentUser());
@@ -41,6 +41,7 @@ export function useDashboardViewModel() {
   const staff = useStaff();
   const today = useToday();
   const now = useNow();
+  const hasEmployees = staff.employees.length > 0;
   const [filters, setFilters] = useState<ProductFilters>({});
 
   const summary = useMemo(
@@ -58,6 +59,16 @@ export function useDashboardViewModel() {
       navigation.navigate('JobList', { ...filters, employeeId }),
     [navigation, filters],
   );
+
+  function getWorkloadNotice(): string | null {
+    if (!hasEmployees) {
+      return t(canManageStaff ? 'workload.noEmployees' : 'workload.askAdmin');
+    }
+    if (summary.workloads.length === 0) {
+      return t('workload.noMatches');
+    }
+    return rows.some(row => row.job) ? null : t('jobs:empty.noJobs');
+  }
 
   function getSyncLabel(): string {
     const syncedAt = sync.isLive ? now : sync.syncedAtMs;
@@ -80,8 +91,8 @@ export function useDashboardViewModel() {
     filters,
     setFilters,
     summary,
-    hasJobs: rows.some(row => row.job),
-    hasEmployees: staff.employees.length > 0,
+    workloadNotice: getWorkloadNotice(),
+    hasEmployees,
     canManageStaff,
     setupStep:
       canManageStaff && sync.isLoaded ? getSetupStep(rows, staff) : null,

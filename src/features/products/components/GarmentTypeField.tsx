@@ -1,18 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Chip,
   ChipRow,
   Column,
-  filterOptions,
   FormTextField,
 } from '../../../shared/components';
-import { useApi } from '../../../shared/sync';
-import { getGarmentTypesQuery } from '../services/formQueries';
+import { useGarmentTypeField } from '../viewmodels/useGarmentTypeField';
 import type { ProductForm } from '../viewmodels/useProductForm';
-
-const MAXIMUM_SUGGESTION_COUNT = 12;
 
 interface Props {
   form: ProductForm;
@@ -20,14 +14,7 @@ interface Props {
 
 export default function GarmentTypeField({ form }: Props) {
   const { t } = useTranslation('products');
-  const { data: garmentTypes = [] } = useQuery(getGarmentTypesQuery(useApi()));
-  const text = useWatch({ control: form.control, name: 'garmentType' });
-  const suggestions = filterOptions(
-    garmentTypes.map(value => ({ value, label: value })),
-    text,
-  )
-    .filter(({ value }) => value !== text)
-    .slice(0, MAXIMUM_SUGGESTION_COUNT);
+  const { suggestions, selectSuggestion } = useGarmentTypeField(form);
   return (
     <Column gap="sm">
       <FormTextField
@@ -37,17 +24,12 @@ export default function GarmentTypeField({ form }: Props) {
       />
       {suggestions.length > 0 && (
         <ChipRow>
-          {suggestions.map(({ value }) => (
+          {suggestions.map(value => (
             <Chip
               key={value}
               role="button"
               label={value}
-              onPress={() =>
-                form.setValue('garmentType', value, {
-                  shouldDirty: true,
-                  shouldValidate: true,
-                })
-              }
+              onPress={() => selectSuggestion(value)}
             />
           ))}
         </ChipRow>
