@@ -35,10 +35,7 @@ const textPairs = [
     ],
     ['background', 'surface', 'surfaceVariant', 'primaryContainer'],
   ),
-  ...combineColors(
-    ['onPrimary'],
-    ['primary', 'primaryPressed', 'danger', 'success'],
-  ),
+  ...combineColors(['onPrimary'], ['primary', 'danger', 'success']),
   ...combineColors(
     ['onHeader', 'onHeaderMuted'],
     ['headerSurface', 'scannerBackground'],

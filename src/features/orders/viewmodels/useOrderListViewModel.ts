@@ -21,7 +21,7 @@ export function useOrderListViewModel() {
   const canManage = isManagerOrAdmin(useCurrentUser());
   const [queryText, setQueryText] = useState('');
   const query = queryText.trim().slice(0, MAXIMUM_NAME_LENGTH);
-  const debouncedQuery = useDebouncedValue(query, 250);
+  const debouncedQuery = useDebouncedValue(query);
   const isTyping = query !== debouncedQuery;
 
   const storedList = useInfiniteQuery(getOrderListQuery(api));

@@ -16,7 +16,6 @@ import {
 } from '../services/targetDrafts';
 import type { ProductForm } from './useProductForm';
 
-const TEMPLATE_DELAY_MS = 250;
 const NO_TEMPLATE: readonly TargetTemplate[] = [];
 
 export function useTargetsEditor({ control, getValues }: ProductForm) {
@@ -26,7 +25,6 @@ export function useTargetsEditor({ control, getValues }: ProductForm) {
   });
   const garmentType = useDebouncedValue(
     collapseWhitespace(useWatch({ control, name: 'garmentType' })),
-    TEMPLATE_DELAY_MS,
   );
   const { data: template = NO_TEMPLATE } = useQuery(
     getTargetTemplateQuery(useApi(), garmentType),

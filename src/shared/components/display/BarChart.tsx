@@ -8,19 +8,14 @@ export interface Bar {
   label: string;
   value: number;
   valueLabel?: string;
-  color?: string;
 }
 
 interface Props {
   bars: readonly Bar[];
-  /** The value of a full bar; the default is the largest value. */
-  maximum?: number;
 }
 
-export default function BarChart({
-  bars,
-  maximum = Math.max(...bars.map(bar => bar.value)),
-}: Props) {
+export default function BarChart({ bars }: Props) {
+  const maximum = Math.max(...bars.map(bar => bar.value));
   return (
     <Column gap="md">
       {bars.map((bar, index) => (

@@ -11,13 +11,10 @@ import { createStyles } from '../../theme';
 import Card from '../display/Card';
 
 const PULSE_DURATION_MS = 800;
-
-interface Props {
-  cardCount?: number;
-}
+const CARD_COUNT = 4;
 
 /** Placeholder cards for a first load. Reanimated skips the pulse under reduce-motion. */
-export default function Skeleton({ cardCount = 4 }: Props) {
+export default function Skeleton() {
   const { t } = useTranslation();
   const styles = useStyles();
   const opacity = useSharedValue(1);
@@ -41,7 +38,7 @@ export default function Skeleton({ cardCount = 4 }: Props) {
       aria-label={t('loading')}
       style={[styles.list, pulseStyle]}
     >
-      {Array.from({ length: cardCount }, (_, index) => (
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.list}>
           <View style={[styles.line, styles.shortLine]} />
           <View style={styles.line} />
