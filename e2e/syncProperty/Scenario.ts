@@ -27,7 +27,7 @@ export interface Participant {
   changes: PendingChange[];
 }
 
-export interface Cast {
+interface ScenarioStaff {
   supervisors: SignInResult[];
   /** The first one uses `worker`. */
   employees: [Employee, Employee];
@@ -42,13 +42,13 @@ export class Scenario {
   constructor(
     readonly seed: number,
     readonly productIds: string[],
-    private readonly cast: Cast,
+    private readonly staff: ScenarioStaff,
   ) {
     this.random = seedrandom(String(seed));
   }
 
   async start(apiUrl: string): Promise<void> {
-    for (const { token, user } of this.cast.supervisors) {
+    for (const { token, user } of this.staff.supervisors) {
       const proxy = await FaultProxy.start(apiUrl);
       const phone = new TestPhone();
       await phone.signIn({ serverUrl: proxy.url, token, user });
@@ -64,18 +64,18 @@ export class Scenario {
 
   async runSteps(): Promise<void> {
     for (let index = 0; index < STEP_COUNT; index += 1) {
-      await this.runStep(this.pick(this.participants));
+      await this.runStep(this.pickRandom(this.participants));
       await delay(this.random() * MAXIMUM_STEP_DELAY_MS);
     }
   }
 
   /** Ends the faults and waits until every phone is live with an empty queue. */
-  async settle(): Promise<void> {
+  async waitUntilSynced(): Promise<void> {
     for (const { phone, proxy } of this.participants) {
       proxy.writeFaults = [];
       phone.connectivity.set(true);
       phone.appState.set(true);
-      await waitUntil(`seed=${this.seed} to settle`, () => {
+      await waitUntil(`seed=${this.seed} to sync`, () => {
         const { connection, queue } = phone.workspace;
         const { isLive, isSyncing } = connection.getState();
         // These calls skip backoff delays, as pull-to-refresh and Retry do.
@@ -102,7 +102,7 @@ export class Scenario {
     const weightedSteps: [weight: number, step: () => unknown][] = [
       [10, () => this.actAsSupervisor(participant)],
       [4, () => this.actAsWorker()],
-      [2, () => proxy.writeFaults.push(this.pick(WRITE_FAULTS))],
+      [2, () => proxy.writeFaults.push(this.pickRandom(WRITE_FAULTS))],
       [1, () => proxy.dropConnections()],
       [1, () => phone.connectivity.set(false)],
       [2, () => phone.connectivity.set(true)],
@@ -114,17 +114,17 @@ export class Scenario {
     const steps = weightedSteps.flatMap(([weight, step]) =>
       Array.from({ length: weight }, () => step),
     );
-    return this.pick(steps)();
+    return this.pickRandom(steps)();
   }
 
   private async actAsSupervisor({
     phone,
     changes,
   }: Participant): Promise<void> {
-    const productId = this.pick(this.productIds);
+    const productId = this.pickRandom(this.productIds);
     const action = this.pickAction(phone.getShownRow(productId));
-    const undoWindowMs = this.pick([0, 0, 0, UNDO_WINDOW_MS]);
-    const triesUndo = this.pick([true, false]) && undoWindowMs > 0;
+    const undoWindowMs = this.pickRandom([0, 0, 0, UNDO_WINDOW_MS]);
+    const triesUndo = this.pickRandom([true, false]) && undoWindowMs > 0;
     const change = await phone.act(productId, action, undoWindowMs);
     if (
       change &&
@@ -135,8 +135,8 @@ export class Scenario {
   }
 
   private pickAction(row: ProductRow): JobAction {
-    const [pairedEmployee] = this.cast.employees;
-    const assignee = this.pick([pairedEmployee, ...this.cast.employees]);
+    const [pairedEmployee] = this.staff.employees;
+    const assignee = this.pickRandom([pairedEmployee, ...this.staff.employees]);
     const formId = row.job?.pendingFormId ?? '';
     const actions: JobAction[] = [
       createAssignmentAction(row, {
@@ -148,24 +148,26 @@ export class Scenario {
       { type: 'approve', formId },
       { type: 'reject', formId, comment: 'Uneven hem', reasons: [] },
     ];
-    return this.pick(actions.filter(({ type }) => isActionAllowed(row, type)));
+    return this.pickRandom(
+      actions.filter(({ type }) => isActionAllowed(row, type)),
+    );
   }
 
   private async actAsWorker(): Promise<void> {
-    const { worker } = this.cast;
-    const productId = this.pick(this.productIds);
+    const { worker } = this.staff;
+    const productId = this.pickRandom(this.productIds);
     const submitForm = () => worker.submitForm(productId, { photos: [] });
-    const act = this.pick([
+    const runAction = this.pickRandom([
       submitForm,
       submitForm,
       () => worker.pauseJob(productId),
       () => worker.resumeJob(productId),
     ]);
-    // The worker tries without looking, so refusals are expected.
-    await Promise.allSettled([act()]);
+    // The action ignores the job's status, so refusals are expected.
+    await Promise.allSettled([runAction()]);
   }
 
-  private pick<Item>(items: readonly Item[]): Item {
+  private pickRandom<Item>(items: readonly Item[]): Item {
     return items[Math.floor(this.random() * items.length)] as Item;
   }
 }

@@ -66,7 +66,7 @@ async function runBatch(
   ]);
   return Promise.all(
     runs.map(async ({ workshop, scenario }) => {
-      await scenario.settle();
+      await scenario.waitUntilSynced();
       const counts = await checkScenario(scenario, client);
       await scenario.stop();
       await workshop.disconnectWorkers();
