@@ -13,7 +13,9 @@ import {
 
 /** Raise it when a cached type changes. A cache of another version is fetched again. */
 const CACHE_FORMAT_VERSION = 1;
-const SAVE_INTERVAL_MS = 3_000;
+const MINIMUM_SAVE_DELAY_MS = 3_000;
+/** Serializing blocks the JavaScript thread, so a large cache is saved less often. */
+const MAXIMUM_BLOCKED_TIME_SHARE = 0.01;
 
 type CacheState = Pick<DehydratedState, 'queries'>;
 
@@ -80,13 +82,20 @@ export async function persistQueryCache({
   hydrate(queryClient, { queries, mutations: [] });
 
   let saveTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  let saveDelayMs = MINIMUM_SAVE_DELAY_MS;
 
   async function save(): Promise<void> {
     clearTimeout(saveTimeoutId);
     saveTimeoutId = undefined;
+    const startTimeMs = Date.now();
     const afterSave = beforeSave();
     persisted.store.dispatch(cacheSaved(createSnapshot(queryClient)));
-    await persisted.flush();
+    const write = persisted.flush();
+    saveDelayMs = Math.max(
+      MINIMUM_SAVE_DELAY_MS,
+      (Date.now() - startTimeMs) / MAXIMUM_BLOCKED_TIME_SHARE,
+    );
+    await write;
     afterSave();
   }
 
@@ -99,7 +108,7 @@ export async function persistQueryCache({
       event.action.type === 'success' &&
       event.query.meta?.retention !== 'transient'
     ) {
-      saveTimeoutId ??= setTimeout(trySave, SAVE_INTERVAL_MS);
+      saveTimeoutId ??= setTimeout(trySave, saveDelayMs);
     }
   });
 
