@@ -90,15 +90,17 @@ export async function runLoad(
     await Promise.allSettled([fault]);
   }
 
-  const slowestMs = Math.round(Math.max(...record.durationsMs));
+  const durationsMs = record.durationsMs.map(Math.round).sort((a, b) => a - b);
+  const medianMs = durationsMs[Math.floor(durationsMs.length / 2)];
+  const slowestMs = durationsMs.at(-1) ?? 0;
   context.diagnostic(
-    `${record.writeCount} writes, slowest request ${slowestMs} ms, retried ${JSON.stringify(countBy(record.failures, 'code'))}`,
+    `${record.writeCount} writes, median request ${medianMs} ms, slowest ${slowestMs} ms, retried ${JSON.stringify(countBy(record.failures, 'code'))}`,
   );
-  assert.ok(slowestMs < REQUEST_TIMEOUT_MS, 'A request timed out');
   await checkStoredWrites(
     site,
     departments.map(({ workshop }) => workshop.department.id),
     record.productIds,
   );
+  assert.ok(slowestMs < REQUEST_TIMEOUT_MS, 'A request timed out');
   return record;
 }
