@@ -47,7 +47,7 @@ async def list_notifications(session: AsyncSession, user: User) -> list[schemas.
         .order_by(Notification.at.desc(), Notification.id)
         .limit(INBOX_SIZE)
     )
-    return [schemas.Notification.model_validate(row) for row in rows]
+    return [schemas.Notification.model_validate(row._asdict()) for row in rows]
 
 
 async def load_notifications(

@@ -55,5 +55,5 @@ async def build_pending_report(
         )
         .order_by(Product.due_date, Product.id)
     )
-    rows = [PendingJob.model_validate(row) for row in result.mappings()]
+    rows = [PendingJob.model_validate(row._asdict()) for row in result]
     return PendingReport(as_of_date=as_of_date, rows=rows)

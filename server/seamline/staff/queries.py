@@ -74,7 +74,7 @@ async def _load_employees(
         .where(condition)
         .order_by(func.lower(Employee.name), Employee.id)
     )
-    return [schemas.Employee.model_validate(row) for row in rows]
+    return [schemas.Employee.model_validate(row._asdict()) for row in rows]
 
 
 async def _load_teams(session: AsyncSession, condition: ColumnElement[bool]) -> list[schemas.Team]:
