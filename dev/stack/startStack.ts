@@ -76,6 +76,8 @@ async function buildEnvironment(
     WORKSHOP_TIME_ZONE: Intl.DateTimeFormat().resolvedOptions().timeZone,
     ...process.env,
     PYTHONUNBUFFERED: '1',
+    // As in server/deploy/seamline-api.service.
+    MALLOC_MMAP_THRESHOLD_: '131072',
     DATABASE_URL: databaseUrl,
     CELERY_BROKER_URL:
       process.env.CELERY_BROKER_URL || buildBrokerUrl(databaseUrl),
@@ -126,6 +128,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
         `--workers=${apiProcessCount}`,
         `--log-level=${logLevel}`,
         '--timeout-graceful-shutdown=2',
+        '--ws-per-message-deflate=false',
         // Longer than Node's idle timeout, so the API never closes a connection that is being reused.
         '--timeout-keep-alive=75',
       ],
