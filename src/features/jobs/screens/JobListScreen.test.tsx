@@ -9,6 +9,7 @@ import {
   buildUser,
   DEPARTMENT,
 } from '../../../../dev/testing/factories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { JobSummary, ProductRow } from '../../../shared/api';
 import { IdTag } from '../../../shared/components';
@@ -42,15 +43,11 @@ function buildOldApproval(id: string): ProductRow {
   });
 }
 
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function openList(rows: ProductRow[], buttonName = 'Jobs') {
   rows.forEach(row => server.workshop.saveRow(row));
   const device = await renderApp(server);
   await screen.findByRole('heading', { name: 'Workload' });
-  pressButton(buttonName);
+  await pressButton(buttonName);
   await screen.findByRole('searchbox');
   return device;
 }
@@ -143,7 +140,7 @@ describe('search', () => {
     expect(screen.getByText('JK-1')).toBeVisible();
 
     server.fault = null;
-    pressButton('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('JK-2')).toBeVisible();
   });
@@ -166,10 +163,10 @@ describe('search', () => {
     act(() => device.connectivity.set(false));
     fireEvent.press(newJobButton);
     fireEvent.press(await screen.findByRole('radio', { name: /Amina/ }));
-    pressButton('Assign to Amina Diallo');
+    await pressButton('Assign to Amina Diallo');
     await screen.findAllByText('Pending sync');
 
-    pressButton('Back');
+    await pressButton('Back');
 
     const card = await screen.findByRole('button', { name: /JK-1/ });
     expect(card).toHaveTextContent(/In Progress.*Pending sync/);
@@ -179,7 +176,7 @@ describe('search', () => {
     await openList([buildRow({ id: 'JK-1' })], 'Paused: 0');
     typeQuery('jk');
 
-    pressButton('Search everything');
+    await pressButton('Search everything');
 
     expect(await screen.findByText('JK-1')).toBeVisible();
   });
@@ -196,7 +193,7 @@ test('the Approved tile lists 7 days, and "Show earlier" pages further back', as
   expect(screen.getByText('1 garment')).toBeVisible();
   expect(listSearchRequests()).toEqual([]);
 
-  pressButton('Show earlier');
+  await pressButton('Show earlier');
   await screen.findByText('OLD-1');
   fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
 
@@ -220,8 +217,8 @@ describe('selection', () => {
       buildJobRow('A-2', { status: 'completed' }),
     ]);
 
-    pressButton('Select garments');
-    pressButton('Select all');
+    await pressButton('Select garments');
+    await pressButton('Select all');
 
     expect(
       screen.getByRole('button', { name: 'Assign 2 garments' }),
@@ -239,8 +236,8 @@ describe('selection', () => {
       'Amina Diallo: 2 in progress, 0 paused',
     );
 
-    pressButton('Select garments');
-    pressButton('Select all');
+    await pressButton('Select garments');
+    await pressButton('Select all');
 
     expect(screen.getByRole('checkbox', { name: /OWN-1/ })).toBeChecked();
     expect(screen.getByRole('checkbox', { name: /TEAM-1/ })).not.toBeChecked();
@@ -251,8 +248,8 @@ describe('selection', () => {
 
   test('a selected garment drops out when its form is submitted', async () => {
     await openList([buildJobRow('A-1'), buildJobRow('A-2')]);
-    pressButton('Select garments');
-    pressButton('Select all');
+    await pressButton('Select garments');
+    await pressButton('Select all');
 
     server.workshop.submitForm('A-1');
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FakeServer, HttpError } from '../../../../dev/fakeServer';
 import { buildUser, DEPARTMENT } from '../../../../dev/testing/factories';
 import { buildOrder } from '../../../../dev/testing/orderFactories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 let server: FakeServer;
@@ -11,10 +12,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => server.stop());
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function serveOrders(orders) {
   server.setRoute('GET /orders', () => ({ orders, nextCursor: null }));

@@ -7,6 +7,7 @@ import {
   buildUser,
   DEPARTMENT,
 } from '../../../../dev/testing/factories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { JobStatus, ProductRow } from '../../../shared/api';
 
@@ -43,10 +44,6 @@ function buildJobRow(status: JobStatus): ProductRow {
   return buildRow({ job: buildJob({ assigneeId: amina.id, status }) });
 }
 
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function listActions(): string[] {
   return ACTION_NAMES.filter(name => screen.queryByRole('button', { name }));
 }
@@ -55,7 +52,7 @@ async function openScanner(row: ProductRow) {
   server.workshop.saveRow(row);
   const device = await renderApp(server);
   await screen.findByText(/^Last synced/);
-  pressButton('Scan');
+  await pressButton('Scan');
   await screen.findByRole('button', { name: 'Enter ID by hand' });
   return device;
 }
@@ -134,7 +131,7 @@ describe('Product Detail', () => {
   test('a product that was never opened shows offline and takes a pause', async () => {
     const row = buildJobRow('in_progress');
     await openProduct(row, { isOnline: false });
-    pressButton('Pause');
+    await pressButton('Pause');
 
     expect(await screen.findByText(/^Waiting to sync/)).toBeTruthy();
     expect(screen.getByText('Pending sync')).toBeTruthy();
@@ -144,7 +141,7 @@ describe('Product Detail', () => {
   test('a failed change replaces the job actions with Retry and Discard', async () => {
     await openProduct(buildJobRow('in_progress'));
     server.fault = ({ route }) => (route.startsWith('POST /jobs') ? 500 : null);
-    pressButton('Pause');
+    await pressButton('Pause');
 
     expect(await screen.findByRole('button', { name: 'Discard' })).toBeTruthy();
     expect(listActions()).not.toContain('Reassign');
@@ -170,7 +167,7 @@ describe('Product Detail', () => {
     await openProduct(buildRow());
     server.setRoute('POST /product/cancel', () => null);
     server.fault = 500;
-    pressButton('Cancel product');
+    await pressButton('Cancel product');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Withdrawn');
     screen
       .getAllByRole('button', { name: 'Cancel product' })
@@ -203,7 +200,7 @@ describe('the product form', () => {
 
   test('a suggestion fills the garment type', async () => {
     await openNewProductForm();
-    pressButton('Jacket');
+    await pressButton('Jacket');
     expect(await screen.findByDisplayValue('Jacket')).toBeTruthy();
   });
 
@@ -211,14 +208,14 @@ describe('the product form', () => {
     const row = buildRow();
     await openProduct(row);
     server.setRoute('PATCH /product', () => server.workshop.getRow(row.id));
-    pressButton('Edit product');
+    await pressButton('Edit product');
     fireEvent.changeText(
       await screen.findByLabelText('Instructions'),
       'Side vents.',
     );
     server.workshop.saveRow({ ...row, garmentType: 'Blazer' });
     await screen.findByText('Blazer', { includeHiddenElements: true });
-    pressButton('Save');
+    await pressButton('Save');
 
     await screen.findByText(`${row.id} saved`);
     expect(

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeServer, HttpError } from '../../../../dev/fakeServer';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   buildApprovalReport,
@@ -14,10 +15,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => server.stop());
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function openReports() {
   const device = await renderApp(server);

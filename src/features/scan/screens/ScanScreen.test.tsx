@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeServer } from '../../../../dev/fakeServer';
 import { buildJob, buildRow } from '../../../../dev/testing/factories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { createTestDevice, renderApp } from '../../../../dev/testing/renderApp';
 
 let server;
@@ -14,13 +15,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => server.stop());
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
 
 async function openScanScreen() {
   await renderApp(server, { device });

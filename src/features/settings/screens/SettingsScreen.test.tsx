@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 afterEach(() => server.stop());
 
-async function pressButton(name) {
+async function pressLastButton(name) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
@@ -21,19 +21,19 @@ async function openProductOffline() {
   const device = await renderApp(server);
   await screen.findByText(/Last synced/);
   act(() => device.connectivity.set(false));
-  await pressButton('Jobs');
-  await pressButton(new RegExp(row.id));
+  await pressLastButton('Jobs');
+  await pressLastButton(new RegExp(row.id));
   return device;
 }
 
 async function openSettingsWithQueuedPause() {
   const device = await openProductOffline();
-  await pressButton('Pause');
+  await pressLastButton('Pause');
   await screen.findByText(`${row.id} paused`);
-  await pressButton('Back');
-  await pressButton('Back');
-  await pressButton('Menu');
-  await pressButton('Settings');
+  await pressLastButton('Back');
+  await pressLastButton('Back');
+  await pressLastButton('Menu');
+  await pressLastButton('Settings');
   await screen.findByText('1 change waiting');
   return device;
 }
@@ -41,8 +41,8 @@ async function openSettingsWithQueuedPause() {
 test('Settings names the user, the role and the server', async () => {
   await renderApp(server);
 
-  await pressButton('Menu');
-  await pressButton('Settings');
+  await pressLastButton('Menu');
+  await pressLastButton('Settings');
 
   expect(await screen.findByText('nadia@workshop.example')).toBeOnTheScreen();
   expect(screen.getByText('Manager')).toBeOnTheScreen();
@@ -58,7 +58,7 @@ test('a queued change is listed with its state', async () => {
 test('sign-out with queued changes asks first and names their count', async () => {
   await openSettingsWithQueuedPause();
 
-  await pressButton('Sign out');
+  await pressLastButton('Sign out');
 
   expect(
     await screen.findByText('Sign out with 1 unsent change?'),
@@ -68,9 +68,9 @@ test('sign-out with queued changes asks first and names their count', async () =
 test('clearing the cache leaves the queue', async () => {
   await openSettingsWithQueuedPause();
 
-  await pressButton(/Clear cache/);
+  await pressLastButton(/Clear cache/);
   await screen.findByText('Clear the cache?');
-  await pressButton('Clear cache');
+  await pressLastButton('Clear cache');
 
   expect(await screen.findByText('Cache cleared')).toBeOnTheScreen();
   expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ test('the user is told when a change cannot be written', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   device.keyValueStorage.failsWrites = true;
 
-  await pressButton('Pause');
+  await pressLastButton('Pause');
 
   expect(await screen.findByText(/The change was not saved/)).toBeOnTheScreen();
   device.keyValueStorage.failsWrites = false;

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeServer, HttpError } from '../../../../dev/fakeServer';
 import { buildEmployee, buildUser } from '../../../../dev/testing/factories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 let server: FakeServer;
@@ -18,12 +19,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => server.stop());
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await waitFor(() => expect(button).toBeEnabled());
-  fireEvent.press(button);
-}
 
 async function openStaff() {
   const device = await renderApp(server);
