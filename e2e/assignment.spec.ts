@@ -1,21 +1,13 @@
-import type { Page } from '@playwright/test';
 import { getProduct, type ProductRow } from '../src/shared/api';
 import {
   expect,
+  getButton,
   getRelativeDate,
+  getVisibleText,
+  scanProduct,
   test,
-  type Phone,
   type Workshop,
 } from './support';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function openProduct(phone: Phone, row: ProductRow) {
-  await getButton(phone.page, 'Scan').click();
-  await phone.scanCode(row.id);
-}
 
 async function listAssigneeIds(workshop: Workshop, rows: ProductRow[]) {
   const serverRows = await Promise.all(
@@ -37,15 +29,13 @@ test('an assignment starts the job, raises the workload and reaches the worker a
   await secondPhone.signIn(await workshop.createUser('supervisor'));
   await expect(getButton(secondPhone.page, 'Unassigned: 1')).toBeVisible();
   await phone.signIn(workshop.supervisor);
-  await openProduct(phone, row);
+  await scanProduct(phone, row.id);
 
   await getButton(page, 'Assign').click();
   await page.getByRole('radio', { name: 'Amina Diallo' }).click();
   await getButton(page, 'Assign to Amina Diallo').click();
 
-  await expect(
-    page.getByText('In Progress').filter({ visible: true }),
-  ).toBeVisible();
+  await expect(getVisibleText(page, 'In Progress')).toBeVisible();
   await worker.waitForPushedJob(row.id);
   await expect(
     getButton(secondPhone.page, 'Amina Diallo: 1 in progress, 0 paused'),
@@ -71,7 +61,7 @@ test('a paused job goes to a team with a new due date and priority, and stays pa
   await (await workshop.getWorker(tailor)).pauseJob(row.id);
   const dueDate = getRelativeDate(2);
   await phone.signIn(workshop.supervisor);
-  await openProduct(phone, row);
+  await scanProduct(phone, row.id);
 
   await getButton(page, 'Reassign').click();
   await page.getByRole('tab', { name: 'Teams' }).click();
@@ -95,7 +85,7 @@ test('a double tap assigns once', async ({ page, phone, workshop, client }) => {
   const tailor = await workshop.createEmployee({ name: 'Amina Diallo' });
   const row = await workshop.createProduct();
   await phone.signIn(workshop.supervisor);
-  await openProduct(phone, row);
+  await scanProduct(phone, row.id);
   await getButton(page, 'Assign').click();
   await page.getByRole('radio', { name: 'Amina Diallo' }).click();
 

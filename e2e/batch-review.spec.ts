@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 
 async function createWaitingForms(workshop, count) {
   const tailor = await workshop.createEmployee();
@@ -15,9 +15,6 @@ async function listStatuses(workshop, ids) {
   const rows = await Promise.all(ids.map(id => workshop.getRow(id)));
   return rows.map(row => row.job.status);
 }
-
-const getApproveButton = page =>
-  page.getByRole('button', { name: 'Approve', exact: true });
 
 for (const isOffline of [false, true]) {
   test(`ten taps approve ten forms ${isOffline ? 'offline' : 'online'}`, async ({
@@ -40,7 +37,7 @@ for (const isOffline of [false, true]) {
       await expect(
         page.getByText(`${position} of 10`, { exact: true }),
       ).toBeVisible();
-      await getApproveButton(page).click();
+      await getButton(page, 'Approve').click();
     }
 
     await expect(page.getByText('10 approved, 0 sent back.')).toBeVisible();
@@ -59,13 +56,13 @@ test('Undo returns to the form and its decision never reaches the server', async
   const ids = await createWaitingForms(workshop, 2);
   await phone.signIn(workshop.supervisor);
   await page.getByRole('button', { name: 'Start review' }).click();
-  await getApproveButton(page).click();
+  await getButton(page, 'Approve').click();
 
   await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Skip this form' }).click();
-  await getApproveButton(page).click();
+  await getButton(page, 'Approve').click();
   await expect
     .poll(() => listStatuses(workshop, ids))
     .toEqual(['completed', 'approved']);
@@ -80,13 +77,13 @@ test('a double tap does not decide the next form', async ({
   await phone.signIn(workshop.supervisor);
   await page.getByRole('button', { name: 'Start review' }).click();
 
-  await getApproveButton(page).dblclick({ delay: 80 });
+  await getButton(page, 'Approve').dblclick({ delay: 80 });
 
   await expect(page.getByText('2 of 2', { exact: true })).toBeVisible();
   await expect
     .poll(() => listStatuses(workshop, ids))
     .toEqual(['approved', 'completed']);
-  await expect(getApproveButton(page)).toBeVisible();
+  await expect(getButton(page, 'Approve')).toBeVisible();
 });
 
 test('a form that someone else reviewed meanwhile is passed over', async ({

@@ -1,7 +1,14 @@
 import decodeQrCode from 'jsqr';
 import { WorkerSimulator } from '../dev/worker/WorkerSimulator';
-import { expect, getRelativeDate, LOGINS, test } from './support';
-import { getButton, getTextbox } from './support/productSteps';
+import {
+  expect,
+  getButton,
+  getRelativeDate,
+  getTextbox,
+  LOGINS,
+  openMenuItem,
+  test,
+} from './support';
 
 test.use({ database: 'empty' });
 
@@ -63,8 +70,7 @@ test('an admin sets up an empty workshop and takes a garment to Approved', async
 
   const worker =
     await test.step('the QR code pairs the worker app', async () => {
-      await getButton(page, 'Menu').click();
-      await getButton(page, 'Staff & Teams').click();
+      await openMenuItem(page, 'Staff & Teams');
       await getButton(page, /Amina Diallo/).click();
       await getButton(page, 'Pair a phone').click();
       const code = await readQrCode(

@@ -1,17 +1,21 @@
 import { revokeUserSessions, updateEmployee } from '../src/shared/api';
-import { expect, test } from './support';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
+import {
+  confirmAction,
+  expect,
+  getButton,
+  getVisibleText,
+  openMenuItem,
+  scanProduct,
+  test,
+} from './support';
 
 async function signInAndSync(phone, user) {
   await phone.signIn(user);
   await expect(phone.page.getByText(/Last synced/)).toBeVisible();
 }
 
-async function scanProduct(phone, productId) {
-  await getButton(phone.page, 'Scan').click();
-  await phone.scanCode(productId);
+async function openProduct(phone, productId) {
+  await scanProduct(phone, productId);
   await expect(
     phone.page.getByRole('heading', { name: productId }),
   ).toBeVisible();
@@ -21,12 +25,6 @@ async function chooseAssignee(page, action, employee) {
   await getButton(page, action).click();
   await page.getByRole('radio', { name: new RegExp(employee.name) }).click();
   await getButton(page, `${action} to ${employee.name}`).click();
-}
-
-async function openMenuItem(phone, name) {
-  await phone.launch();
-  await getButton(phone.page, 'Menu').click();
-  await getButton(phone.page, name).click();
 }
 
 test('an approval made in airplane mode shows as pending and lands after reconnecting', async ({
@@ -41,7 +39,7 @@ test('an approval made in airplane mode shows as pending and lands after reconne
   await signInAndSync(phone, workshop.supervisor);
   await formFetched;
   await phone.goOffline();
-  await scanProduct(phone, id);
+  await openProduct(phone, id);
 
   await getButton(page, 'Review form').click();
   await getButton(page, 'Approve').click();
@@ -49,16 +47,15 @@ test('an approval made in airplane mode shows as pending and lands after reconne
   await expect(
     page.getByText('Approved', { exact: true }).filter({ visible: true }),
   ).toBeVisible();
-  await expect(
-    page.getByText('Pending sync').filter({ visible: true }),
-  ).toBeVisible();
+  await expect(getVisibleText(page, 'Pending sync')).toBeVisible();
   expect((await workshop.getRow(id)).job.status).toBe('completed');
 
   await phone.goOnline();
 
   await expect(page.getByText('Pending sync')).toHaveCount(0);
   expect((await workshop.getRow(id)).job.status).toBe('approved');
-  await openMenuItem(phone, 'Settings');
+  await phone.launch();
+  await openMenuItem(page, 'Settings');
   await expect(page.getByText('Everything is synced')).toBeVisible();
 });
 
@@ -75,9 +72,9 @@ test('a reassignment made offline loses to a pause on another phone, and the inb
   await signInAndSync(secondPhone, await workshop.createUser('supervisor'));
   await signInAndSync(phone, workshop.supervisor);
   await phone.goOffline();
-  await scanProduct(phone, id);
+  await openProduct(phone, id);
   await chooseAssignee(page, 'Reassign', otherTailor);
-  await scanProduct(secondPhone, id);
+  await openProduct(secondPhone, id);
   await getButton(secondPhone.page, 'Pause').click();
   await expect
     .poll(async () => (await workshop.getRow(id)).job.status)
@@ -109,11 +106,11 @@ test('after a cold start offline, a garment that was never shown is scanned and 
   await phone.restartFromBackground();
   await expect(getButton(page, 'Unassigned: 1')).toBeVisible();
 
-  await scanProduct(phone, id);
+  await openProduct(phone, id);
   await chooseAssignee(page, 'Assign', tailor);
   await getButton(page, 'Pause').click();
   await expect(
-    page.getByText('2 changes will sync later.').filter({ visible: true }),
+    getVisibleText(page, '2 changes will sync later.'),
   ).toBeVisible();
   await phone.restartFromBackground();
 
@@ -179,7 +176,7 @@ test('a change for a tailor who was deactivated meanwhile shows its reason and c
   const { id } = await workshop.createProduct();
   await signInAndSync(phone, workshop.supervisor);
   await phone.goOffline();
-  await scanProduct(phone, id);
+  await openProduct(phone, id);
   await chooseAssignee(page, 'Assign', tailor);
   await updateEmployee({
     client,
@@ -192,10 +189,7 @@ test('a change for a tailor who was deactivated meanwhile shows its reason and c
     page.getByText('That person or team can no longer take this job.'),
   ).toBeVisible({ timeout: 30_000 });
   await getButton(page, 'Discard').click();
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', { name: 'Discard' })
-    .click();
+  await confirmAction(page, 'Discard');
 
   await expect(getButton(page, 'Assign')).toBeVisible();
   await expect(page.getByText(/could not be sent/)).toHaveCount(0);
@@ -210,7 +204,7 @@ test('an expired session keeps the queue for the same user', async ({
   const { id } = await workshop.createJob(await workshop.createEmployee());
   await signInAndSync(phone, workshop.supervisor);
   await phone.goOffline();
-  await scanProduct(phone, id);
+  await openProduct(phone, id);
   await getButton(page, 'Pause').click();
   await revokeUserSessions({
     client,

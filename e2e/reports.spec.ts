@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
-import { expect, test, type Phone, type Workshop } from './support';
+import {
+  chooseOption,
+  expect,
+  getButton,
+  openMenuItem,
+  test,
+  type Phone,
+  type Workshop,
+} from './support';
 
 function getExportButton(page: Page) {
   return page.getByRole('button', { name: 'Export CSV' });
@@ -14,22 +22,13 @@ async function openReport(
 ): Promise<void> {
   const { page } = phone;
   await phone.signIn(await workshop.createUser('manager'));
-  await page.getByRole('button', { name: 'Menu' }).click();
-  await page.getByRole('button', { name: 'Reports' }).click();
+  await openMenuItem(page, 'Reports');
   await page.getByRole('tab', { name: reportName }).click();
-  await page.getByRole('button', { name: 'Department', exact: true }).click();
-  await chooseDepartment(page, workshop.department.name);
-}
-
-/** The sheet has a search field once the shared database holds many departments. */
-async function chooseDepartment(page: Page, name: string): Promise<void> {
-  const sheet = page.getByRole('dialog', { name: 'Department' });
-  await expect(sheet.getByRole('radio').first()).toBeVisible();
-  for (const searchField of await sheet.getByRole('searchbox').all()) {
-    await searchField.fill(name);
-  }
-  await sheet.getByRole('radio', { name }).click();
-  await expect(sheet).toBeHidden();
+  await getButton(page, 'Department').click();
+  await chooseOption(
+    page.getByRole('dialog', { name: 'Department' }),
+    workshop.department.name,
+  );
 }
 
 async function exportCsv(phone: Phone): Promise<Buffer> {
@@ -158,7 +157,7 @@ for (const timezoneId of ['America/Denver', 'Pacific/Auckland']) {
     ]);
 
     await page.getByRole('button', { name: 'Back' }).click();
-    await page.getByRole('button', { name: 'Search', exact: true }).click();
+    await getButton(page, 'Search').click();
     await page.getByRole('searchbox').fill(row.id);
     await expect(page.getByRole('button', { name: row.id })).toContainText(
       '1 Mar 2090',

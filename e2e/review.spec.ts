@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, getButton, scanProduct, test } from './support';
 
 const CHEST_TARGET = { name: 'Chest', value: 40.1, tolerance: 0.6, unit: 'cm' };
 
@@ -28,7 +28,7 @@ test('a submitted form raises an alert that opens Review with its measurements a
   ).submitForm(id, {
     measurements: [{ name: 'Collar', value: 39.5, unit: 'cm' }],
   });
-  await page.getByRole('button', { name: 'Review', exact: true }).click();
+  await getButton(page, 'Review').click();
 
   await expect(page.getByRole('row', { name: 'Collar 39.5 cm' })).toBeVisible();
   await expect(
@@ -108,11 +108,10 @@ test('approving records the time, hides Reassign and shows live on a second phon
   const secondPhone = await openPhone();
   await secondPhone.signIn(await workshop.createUser('supervisor'));
   await phone.signIn(workshop.supervisor);
-  await page.getByRole('button', { name: 'Scan' }).click();
-  await phone.scanCode(id);
+  await scanProduct(phone, id);
 
   await page.getByRole('button', { name: 'Review form' }).click();
-  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await getButton(page, 'Approve').click();
 
   await expect(page.getByRole('button', { name: 'New job' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Reassign' })).toBeHidden();
@@ -189,9 +188,7 @@ test("another reviewer's decision replaces the buttons", async ({
   await workshop.approveJob(id);
 
   await expect(page.getByText(/^Approved by/)).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Approve', exact: true }),
-  ).toBeHidden();
+  await expect(getButton(page, 'Approve')).toBeHidden();
 });
 
 test('undoing a rejection reopens the form with the comment', async ({

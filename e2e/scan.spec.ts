@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 
 async function openScanScreen(page: Page) {
-  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  await getButton(page, 'Scan').click();
   await expect(page.getByRole('heading', { name: 'Scan' })).toBeVisible();
 }
 

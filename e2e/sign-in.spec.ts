@@ -1,5 +1,5 @@
 import { updateUser } from '../src/shared/api';
-import { expect, test } from './support';
+import { expect, openMenuItem, test } from './support';
 
 test('a supervisor signs in with an e-mailed code and stays signed in after a restart', async ({
   page,
@@ -94,8 +94,7 @@ test('sign-out leads to sign-in, also after a restart', async ({
 }) => {
   await phone.signIn(workshop.supervisor);
 
-  await page.getByRole('button', { name: 'Menu' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await openMenuItem(page, 'Sign out');
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   await phone.launch();
 

@@ -69,6 +69,11 @@ export class Workshop {
     );
   }
 
+  /** Returns a product ID that is unique to this workshop. */
+  buildProductId(ending: string): string {
+    return `P${this.suffix}-${ending}`.toUpperCase();
+  }
+
   async createUser(
     role: api.Role | null,
     fields: Partial<api.UserCreate> = {},

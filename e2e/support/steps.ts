@@ -1,0 +1,45 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { getButton } from './locators';
+import type { Phone } from './Phone';
+
+/** Starts on the Dashboard. */
+export async function openMenuItem(page: Page, name: string): Promise<void> {
+  await getButton(page, 'Menu').click();
+  await getButton(page, name).click();
+}
+
+export async function scanProduct(
+  phone: Phone,
+  productId: string,
+): Promise<void> {
+  await getButton(phone.page, 'Scan').click();
+  await phone.scanCode(productId);
+}
+
+/** Chooses an option in the open `sheet` and waits for the sheet to close. */
+export async function chooseOption(
+  sheet: Locator,
+  name: string | RegExp,
+): Promise<void> {
+  await expect(sheet.getByRole('radio').first()).toBeVisible();
+  // A long list has a search field and renders only its first options.
+  const searchField = sheet.getByRole('searchbox');
+  if (typeof name === 'string' && (await searchField.isVisible())) {
+    await searchField.fill(name);
+  }
+  await sheet.getByRole('radio', { name }).click();
+  await expect(sheet).toBeHidden();
+}
+
+export async function selectFieldOption(
+  page: Page,
+  fieldName: RegExp,
+  optionName: string | RegExp,
+): Promise<void> {
+  await getButton(page, fieldName).click();
+  await chooseOption(page.getByRole('dialog'), optionName);
+}
+
+export async function confirmAction(page: Page, name: string): Promise<void> {
+  await getButton(page.getByRole('alertdialog'), name).click();
+}
