@@ -9,15 +9,13 @@ import { Emitter } from './Emitter';
 /** Creates push gateways that forward the socket's notifications and those of `emitJobCompleted`. */
 export class FakePush {
   failsRegistration = false;
-  readonly registeredTokens: string[] = [];
   private readonly messages = new Emitter<Notification>();
 
   createGateway = (source: SocketNotificationSource): PushGateway => ({
-    register: async token => {
+    register: async () => {
       if (this.failsRegistration) {
         throw new Error('Simulated push registration failure');
       }
-      this.registeredTokens.push(token);
     },
     onMessage: handler => {
       const subscriptions = [source(handler), this.messages.subscribe(handler)];

@@ -22,8 +22,6 @@ export class FakeStorage implements KeyValueStorage {
   failsReads: FailureRule = false;
   /** True, or a predicate on the key, makes `setItem` and `removeItem` reject. */
   failsWrites: FailureRule = false;
-  /** Delays every call. */
-  delayMs = 0;
   private gate: Promise<void> = Promise.resolve();
 
   /** Suspends every later call until the returned function is called. */
@@ -64,9 +62,6 @@ export class FakeStorage implements KeyValueStorage {
     failureRule: FailureRule,
   ): Promise<void> {
     await this.gate;
-    if (this.delayMs > 0) {
-      await new Promise<void>(resolve => setTimeout(resolve, this.delayMs));
-    }
     if (typeof failureRule === 'function' ? failureRule(key) : failureRule) {
       throw new Error(`Simulated failure to ${operation} key ${key}`);
     }

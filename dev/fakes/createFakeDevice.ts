@@ -1,6 +1,5 @@
 import type { DeviceServices } from '../../src/shared/device/types';
 import { FakeCamera } from './FakeCamera';
-import { FakeDatePicker } from './FakeDatePicker';
 import { FakeFileCache } from './FakeFileCache';
 import { FakeHaptics } from './FakeHaptics';
 import { FakePush } from './FakePush';
@@ -19,8 +18,6 @@ export interface FakeDevice extends DeviceServices {
   files: FakeFileCache;
   shareSheet: FakeShareSheet;
   haptics: FakeHaptics;
-  /** Drives `DatePicker`. */
-  datePicker: FakeDatePicker;
   /** Drives the gateways of `createPushGateway`. */
   push: FakePush;
 }
@@ -33,7 +30,6 @@ export interface FakeDeviceOverrides extends Partial<FakeDevice> {
 export function createFakeDevice({
   WebSocket: WebSocketClass,
   connectivity = new FakeSignal(),
-  datePicker = new FakeDatePicker(),
   push = new FakePush(),
   ...overrides
 }: FakeDeviceOverrides = {}): FakeDevice {
@@ -46,8 +42,7 @@ export function createFakeDevice({
     files: new FakeFileCache(),
     shareSheet: new FakeShareSheet(),
     haptics: new FakeHaptics(),
-    datePicker,
-    DatePicker: datePicker.Component,
+    DatePicker: () => null,
     push,
     createPushGateway: push.createGateway,
     openSocket: url => openFakeSocket(url, connectivity, WebSocketClass),

@@ -1,6 +1,5 @@
 export * from './createFakeDevice';
 export * from './FakeCamera';
-export * from './FakeDatePicker';
 export * from './FakeFileCache';
 export * from './FakeHaptics';
 export * from './FakePush';

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import type { NetworkMode, PhoneSettings } from '../../dev/preview/protocol';
-import type { Notification } from '../../src/shared/api/generated';
 import type { Site } from './startSite';
 
 /** The logins of the seed data. */
@@ -76,11 +75,6 @@ export class Phone {
     await response.finished();
   }
 
-  async emitCameraError(): Promise<void> {
-    await this.page.waitForFunction(() => window.phoneControls.isScanning());
-    await this.page.evaluate(() => window.phoneControls.emitCameraError());
-  }
-
   async updateSettings(changes: Partial<PhoneSettings>): Promise<void> {
     await this.page.evaluate(
       settings => window.phoneControls.updateSettings(settings),
@@ -102,13 +96,6 @@ export class Phone {
     await this.page.evaluate(
       value => window.phoneControls.setForeground(value),
       isForeground,
-    );
-  }
-
-  async emitJobCompleted(overrides: Partial<Notification>): Promise<void> {
-    await this.page.evaluate(
-      fields => window.phoneControls.emitJobCompleted(fields),
-      overrides,
     );
   }
 
