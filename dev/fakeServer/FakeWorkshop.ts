@@ -101,7 +101,7 @@ export class FakeWorkshop {
   }
 
   /** Acts on the product's job as another phone that is up to date. */
-  actElsewhere(productId: string, action: JobAction): ProductRow {
+  writeFromOtherPhone(productId: string, action: JobAction): ProductRow {
     const job = action.type === 'assign' ? null : this.getRow(productId).job;
     return this.writeJob({
       idempotencyKey: randomUUID(),

@@ -68,7 +68,7 @@ export class TestPhone {
     return row;
   }
 
-  async act(
+  async enqueueAction(
     productId: string,
     action: JobAction,
     undoWindowMs?: number,

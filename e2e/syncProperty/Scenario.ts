@@ -125,7 +125,7 @@ export class Scenario {
     const action = this.pickAction(phone.getShownRow(productId));
     const undoWindowMs = this.pickRandom([0, 0, 0, UNDO_WINDOW_MS]);
     const triesUndo = this.pickRandom([true, false]) && undoWindowMs > 0;
-    const change = await phone.act(productId, action, undoWindowMs);
+    const change = await phone.enqueueAction(productId, action, undoWindowMs);
     if (
       change &&
       !(triesUndo && (await phone.workspace.queue.undo(change.id)))

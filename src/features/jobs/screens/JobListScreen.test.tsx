@@ -65,7 +65,7 @@ test('a live update re-renders only the changed card', async () => {
   await screen.findByText('A-3');
   jest.mocked(IdTag).mockClear();
 
-  server.workshop.actElsewhere('A-2', {
+  server.workshop.writeFromOtherPhone('A-2', {
     type: 'pause',
     reason: 'machine_fault',
   });

@@ -21,8 +21,8 @@ afterEach(() => context.stop());
 test('a reassignment made offline loses to a pause made meanwhile', async () => {
   const { id } = context.addProductInProgress();
   const phone = await context.startOfflinePhone();
-  await phone.act(id, REASSIGN);
-  context.workshop.actElsewhere(id, { type: 'pause' });
+  await phone.enqueueAction(id, REASSIGN);
+  context.workshop.writeFromOtherPhone(id, { type: 'pause' });
 
   phone.connectivity.set(true);
   await phone.waitUntilQueueIsEmpty();
@@ -43,8 +43,8 @@ test('a reassignment made offline loses to a pause made meanwhile', async () => 
 test('a pause made offline merges with a reassignment made meanwhile', async () => {
   const { id } = context.addProductInProgress();
   const phone = await context.startOfflinePhone();
-  await phone.act(id, { type: 'pause' });
-  context.workshop.actElsewhere(id, REASSIGN);
+  await phone.enqueueAction(id, { type: 'pause' });
+  context.workshop.writeFromOtherPhone(id, REASSIGN);
 
   phone.connectivity.set(true);
   await phone.waitUntilQueueIsEmpty();
@@ -59,8 +59,12 @@ test('an offline approval does not approve a form submitted after it', async () 
   const { id } = context.addProductInProgress();
   const { id: formId } = context.workshop.submitForm(id);
   const phone = await context.startOfflinePhone();
-  await phone.act(id, { type: 'approve', formId, comment: 'Neat work' });
-  context.workshop.actElsewhere(id, {
+  await phone.enqueueAction(id, {
+    type: 'approve',
+    formId,
+    comment: 'Neat work',
+  });
+  context.workshop.writeFromOtherPhone(id, {
     type: 'reject',
     formId,
     comment: 'Hem is uneven',
@@ -84,9 +88,12 @@ test('of two phones that assign one product, the second gets one sync error for 
   const { id } = context.addUnassignedProduct();
   const firstPhone = await context.startPhone();
   const secondPhone = await context.startOfflinePhone();
-  await secondPhone.act(id, { ...ASSIGN, assigneeId: OTHER_EMPLOYEE.id });
-  await secondPhone.act(id, { type: 'pause' });
-  await firstPhone.act(id, ASSIGN);
+  await secondPhone.enqueueAction(id, {
+    ...ASSIGN,
+    assigneeId: OTHER_EMPLOYEE.id,
+  });
+  await secondPhone.enqueueAction(id, { type: 'pause' });
+  await firstPhone.enqueueAction(id, ASSIGN);
   await firstPhone.waitUntilQueueIsEmpty();
 
   secondPhone.connectivity.set(true);
@@ -100,14 +107,14 @@ test('of two phones that assign one product, the second gets one sync error for 
 test('a move made between a lost response and its retry conflicts with the next change', async () => {
   const { id } = context.addProductInProgress();
   const phone = await context.startOfflinePhone();
-  await phone.act(id, { type: 'pause' });
-  await phone.act(id, { type: 'resume' });
+  await phone.enqueueAction(id, { type: 'pause' });
+  await phone.enqueueAction(id, { type: 'resume' });
   context.server.fault = ({ route }) =>
     route.startsWith('POST') ? 'dropResponse' : null;
   phone.connectivity.set(true);
   await waitUntil('the commit', () => context.workshop.writes.length === 1);
-  context.workshop.actElsewhere(id, { type: 'resume' });
-  context.workshop.actElsewhere(id, { type: 'pause' });
+  context.workshop.writeFromOtherPhone(id, { type: 'resume' });
+  context.workshop.writeFromOtherPhone(id, { type: 'pause' });
 
   context.server.fault = null;
   await phone.waitUntilQueueIsEmpty();
@@ -122,9 +129,9 @@ describe('when the assignee is deactivated before the sync', () => {
     const { id } = context.addUnassignedProduct();
     const otherProduct = context.addProductInProgress();
     const phone = await context.startOfflinePhone();
-    const change = await phone.act(id, ASSIGN);
-    await phone.act(id, { type: 'pause' });
-    await phone.act(otherProduct.id, { type: 'pause' });
+    const change = await phone.enqueueAction(id, ASSIGN);
+    await phone.enqueueAction(id, { type: 'pause' });
+    await phone.enqueueAction(otherProduct.id, { type: 'pause' });
     context.workshop.staff.employees[0].active = false;
     phone.connectivity.set(true);
     await waitUntil('the failure', () =>

@@ -17,7 +17,7 @@ test("another client's change arrives on the socket", async () => {
   const { id } = context.addProductInProgress();
   const phone = await context.startPhone();
 
-  context.workshop.actElsewhere(id, { type: 'pause' });
+  context.workshop.writeFromOtherPhone(id, { type: 'pause' });
   await waitUntil('the update', () => phone.getShownRow(id).rowVersion === 2);
 
   expect(phone.getShownRow(id).job.status).toBe('paused');
@@ -47,7 +47,7 @@ test('an update that arrives during a catch-up outlasts the older snapshot', asy
   const phone = await context.startPhone();
   const snapshot = buildWorkingSet([context.workshop.getRow(id)]);
   context.server.setRoute('GET /working-set', async () => {
-    context.workshop.actElsewhere(id, { type: 'pause' });
+    context.workshop.writeFromOtherPhone(id, { type: 'pause' });
     await waitUntil('the update', () => phone.getShownRow(id).rowVersion === 2);
     return snapshot;
   });
@@ -66,7 +66,7 @@ test('the socket closes in the background and catches up in the foreground', asy
     'the socket to close',
     () => context.server.socketCount === 0,
   );
-  context.workshop.actElsewhere(id, { type: 'pause' });
+  context.workshop.writeFromOtherPhone(id, { type: 'pause' });
 
   phone.appState.set(true);
   await phone.waitUntilLive();
@@ -91,7 +91,7 @@ test('a failed push registration blocks nothing', async () => {
   await phone.restart();
   await phone.waitUntilLive();
 
-  await phone.act(id, { type: 'pause' });
+  await phone.enqueueAction(id, { type: 'pause' });
   await phone.waitUntilQueueIsEmpty();
 
   expect(context.listWrittenActions()).toEqual(['pause']);
@@ -180,7 +180,7 @@ test("a change that arrives during a product's first request is in its detail", 
   context.server.setRoute('GET /product', async () => {
     const detail = getDetail();
     context.server.setRoute('GET /product', getDetail);
-    context.workshop.actElsewhere(row.id, { type: 'pause' });
+    context.workshop.writeFromOtherPhone(row.id, { type: 'pause' });
     await waitUntil('the row', () => phone.getShownRow(row.id).rowVersion > 1);
     return detail;
   });

@@ -18,7 +18,7 @@ afterEach(() => context.stop());
 async function startPhoneWithQueuedChange() {
   const { id } = context.addProductInProgress();
   const phone = await context.startOfflinePhone();
-  await phone.act(id, { type: 'pause' });
+  await phone.enqueueAction(id, { type: 'pause' });
   await phone.saveCache();
   return phone;
 }
@@ -38,7 +38,7 @@ test('5,000 cached jobs and 3 queued changes survive a restart on storage that r
   rows.forEach(row => context.workshop.saveRow(row));
   const phone = await context.startOfflinePhone();
   for (const row of rows.slice(0, 3)) {
-    await phone.act(row.id, { type: 'pause' });
+    await phone.enqueueAction(row.id, { type: 'pause' });
   }
   await phone.saveCache();
 
@@ -195,7 +195,7 @@ describe('after a change is accepted and before the cache is written', () => {
     const phone = await context.startPhone();
     await phone.saveCache();
     phone.storage.failsWrites = key => key.startsWith('cache:');
-    await phone.act(id, { type: 'pause' });
+    await phone.enqueueAction(id, { type: 'pause' });
     await waitUntil('the stored dequeue', async () => {
       const queue = await readStoredQueue(phone);
       return queue.changes.length === 0;

@@ -17,9 +17,9 @@ afterEach(() => context.stop());
 test('assign, pause and resume from one offline stretch all land in order', async () => {
   const { id } = context.addUnassignedProduct();
   const phone = await context.startOfflinePhone();
-  await phone.act(id, ASSIGN);
-  await phone.act(id, { type: 'pause' });
-  await phone.act(id, { type: 'resume' });
+  await phone.enqueueAction(id, ASSIGN);
+  await phone.enqueueAction(id, { type: 'pause' });
+  await phone.enqueueAction(id, { type: 'resume' });
 
   phone.connectivity.set(true);
   await phone.waitUntilQueueIsEmpty();
@@ -32,7 +32,7 @@ test('an offline change shows at once and stays out of the cache', async () => {
   const { id } = context.addProductInProgress();
   const phone = await context.startOfflinePhone();
 
-  await phone.act(id, { type: 'pause' });
+  await phone.enqueueAction(id, { type: 'pause' });
 
   expect(phone.getShownRow(id).job.status).toBe('paused');
   expect(phone.workspace.cache.workingSet.getRow(id).job.status).toBe(
@@ -43,8 +43,8 @@ test('an offline change shows at once and stays out of the cache', async () => {
 test('changes queued before the app is killed are sent after the restart', async () => {
   const { id } = context.addUnassignedProduct();
   const phone = await context.startOfflinePhone();
-  await phone.act(id, ASSIGN);
-  await phone.act(id, { type: 'pause' });
+  await phone.enqueueAction(id, ASSIGN);
+  await phone.enqueueAction(id, { type: 'pause' });
 
   await phone.restart();
   phone.connectivity.set(true);
@@ -57,7 +57,7 @@ test('a change whose response is lost after the commit is applied once', async (
   const { id } = context.addProductInProgress();
   const phone = await context.startPhone();
   context.server.fault = 'dropResponse';
-  await phone.act(id, { type: 'pause' });
+  await phone.enqueueAction(id, { type: 'pause' });
   await waitUntil(
     'offline',
     () => !phone.workspace.connection.getState().isOnline,
@@ -75,7 +75,7 @@ test('an unreachable server counts no attempt', async () => {
   const phone = await context.startPhone();
   context.server.fault = 'networkFailure';
 
-  await phone.act(id, { type: 'pause' });
+  await phone.enqueueAction(id, { type: 'pause' });
   await waitUntil(
     'offline',
     () => !phone.workspace.connection.getState().isOnline,
@@ -89,8 +89,8 @@ test('a repeated tap queues one change', async () => {
   const phone = await context.startOfflinePhone();
 
   await Promise.all([
-    phone.act(id, { type: 'pause' }),
-    phone.act(id, { type: 'pause' }),
+    phone.enqueueAction(id, { type: 'pause' }),
+    phone.enqueueAction(id, { type: 'pause' }),
   ]);
 
   expect(phone.queueState.changes).toHaveLength(1);
@@ -101,7 +101,7 @@ test('a change is not sent before it is on disk', async () => {
   const phone = await context.startPhone();
   const resumeStorage = phone.storage.suspend();
 
-  const enqueued = phone.act(id, { type: 'pause' });
+  const enqueued = phone.enqueueAction(id, { type: 'pause' });
   phone.workspace.connection.reconnect();
   await phone.waitUntilLive();
   expect(context.listWrittenActions()).toEqual([]);
@@ -118,7 +118,9 @@ test('a change that cannot be written is refused and not shown', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   phone.storage.failsWrites = true;
 
-  await expect(phone.act(id, REASSIGN)).rejects.toThrow(QueueWriteError);
+  await expect(phone.enqueueAction(id, REASSIGN)).rejects.toThrow(
+    QueueWriteError,
+  );
 
   expect(phone.queueState.changes).toEqual([]);
   phone.storage.failsWrites = false;
@@ -131,7 +133,11 @@ describe('with an undo window', () => {
   test('undo removes the change from the stored queue', async () => {
     const { id } = context.addProductInProgress();
     const phone = await context.startPhone();
-    const change = await phone.act(id, { type: 'pause' }, UNDO_WINDOW_MS);
+    const change = await phone.enqueueAction(
+      id,
+      { type: 'pause' },
+      UNDO_WINDOW_MS,
+    );
 
     expect(await phone.workspace.queue.undo(change.id)).toBe(true);
 
@@ -143,7 +149,7 @@ describe('with an undo window', () => {
   test('the change is sent at once when the app goes to the background', async () => {
     const { id } = context.addProductInProgress();
     const phone = await context.startPhone();
-    await phone.act(id, { type: 'pause' }, UNDO_WINDOW_MS);
+    await phone.enqueueAction(id, { type: 'pause' }, UNDO_WINDOW_MS);
 
     phone.appState.set(false);
     await phone.waitUntilQueueIsEmpty();
@@ -154,7 +160,7 @@ describe('with an undo window', () => {
   test('the change survives a kill during the window', async () => {
     const { id } = context.addProductInProgress();
     const phone = await context.startPhone();
-    await phone.act(id, { type: 'pause' }, UNDO_WINDOW_MS);
+    await phone.enqueueAction(id, { type: 'pause' }, UNDO_WINDOW_MS);
 
     await phone.restart();
     await phone.waitUntilQueueIsEmpty();
@@ -165,7 +171,11 @@ describe('with an undo window', () => {
   test('undo is refused after the window', async () => {
     const { id } = context.addProductInProgress();
     const phone = await context.startOfflinePhone();
-    const change = await phone.act(id, { type: 'pause' }, UNDO_WINDOW_MS);
+    const change = await phone.enqueueAction(
+      id,
+      { type: 'pause' },
+      UNDO_WINDOW_MS,
+    );
 
     phone.appState.set(false);
 
@@ -176,7 +186,7 @@ describe('with an undo window', () => {
 test('an action applies to a row that is newer than the working set', async () => {
   const { id } = context.addProductInProgress();
   const phone = await context.startOfflinePhone();
-  const row = context.workshop.actElsewhere(id, { type: 'pause' });
+  const row = context.workshop.writeFromOtherPhone(id, { type: 'pause' });
 
   await phone.workspace.queue.enqueue([{ row, action: { type: 'resume' } }]);
   phone.connectivity.set(true);
@@ -189,7 +199,7 @@ test('a pending change stays out of the cache when its product has left the work
   const { id } = context.addUnassignedProduct();
   const phone = await context.startOfflinePhone();
   const { cache, queue } = phone.workspace;
-  await phone.act(id, ASSIGN);
+  await phone.enqueueAction(id, ASSIGN);
   const row = phone.getShownRow(id);
   cache.updateRows([], [id]);
 

@@ -14,7 +14,7 @@ afterEach(() => context.stop());
 async function startPhoneWithData() {
   const { id } = context.addProductInProgress();
   const phone = await context.startOfflinePhone();
-  await phone.act(id, { type: 'pause' });
+  await phone.enqueueAction(id, { type: 'pause' });
   await phone.files.writeText('photos/front.jpg', 'photo');
   await phone.files.writeText('exports/quality.csv', 'report');
   await phone.saveCache();
