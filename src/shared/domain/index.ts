@@ -8,5 +8,6 @@ export * from './staffDirectory';
 export * from './status';
 export * from './statusFilters';
 export * from './textSearch';
+export * from './whitespace';
 export * from './workload';
 export * from './workshopDate';

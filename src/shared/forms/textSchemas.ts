@@ -1,13 +1,9 @@
 import { z } from 'zod';
+import { collapseWhitespace } from '../domain';
 import { i18n } from '../i18n';
 
 /** The server's limit on names and other single-line text. */
 export const MAXIMUM_NAME_LENGTH = 120;
-
-/** Trims `text` and joins its words with single spaces, as the server does with names. */
-export function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
-}
 
 export function createTextSchema(maximumLength: number): z.ZodString {
   return z

@@ -1,7 +1,10 @@
 import { z } from 'zod';
-import { normalizeProductId, PRIORITIES } from '../../../shared/domain';
 import {
   collapseWhitespace,
+  normalizeProductId,
+  PRIORITIES,
+} from '../../../shared/domain';
+import {
   createNameSchema,
   createShortTextSchema,
   createTextSchema,

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { useCallback, useEffect, useRef } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import type { TargetTemplate, Unit } from '../../../shared/api';
-import { collapseWhitespace } from '../../../shared/forms';
+import { collapseWhitespace } from '../../../shared/domain';
 import { useDebouncedValue } from '../../../shared/hooks';
 import { useApi } from '../../../shared/sync';
 import { getTargetTemplateQuery } from '../services/formQueries';

@@ -1,4 +1,5 @@
 import type { Measurement, Target, Unit } from '../../../shared/api';
+import { collapseWhitespace } from '../../../shared/domain';
 
 /**
  * Lengths are compared as whole numbers of 10 nm. A value has at most 4 decimals
@@ -52,7 +53,7 @@ function findByName<Item extends { name: string }>(
   name: string,
 ): Item | undefined {
   const normalizeName = (text: string): string =>
-    text.trim().replace(/\s+/g, ' ').toLowerCase();
+    collapseWhitespace(text).toLowerCase();
   return items.find(item => normalizeName(item.name) === normalizeName(name));
 }
 

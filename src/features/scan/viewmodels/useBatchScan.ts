@@ -1,10 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProductRow } from '../../../shared/api';
-import { useConfirm } from '../../../shared/components';
+import { useLeaveGuard } from '../../../shared/components';
 import { indexById } from '../../../shared/domain';
-import { useAppNavigation } from '../../../shared/navigation';
 import { useProducts } from '../../../shared/sync';
 import { useFailedProductIds } from '../../assignment';
 import { checkBatchAddition } from '../services/batch';
@@ -21,8 +19,6 @@ export interface BatchScan {
 /** Holds the collected garments, and asks before the screen closes with any. */
 export function useBatchScan(): BatchScan {
   const { t } = useTranslation('scan');
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
   const products = useProducts();
   const failedProductIds = useFailedProductIds();
   const [scannedRows, setScannedRows] = useState<readonly ProductRow[]>([]);
@@ -34,17 +30,12 @@ export function useBatchScan(): BatchScan {
     return scannedRows.map(row => productsById.get(row.id) ?? row);
   }, [products, scannedRows]);
 
-  usePreventRemove(rows.length > 0, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t('batch.discardTitle'),
-      message: t('batch.discardMessage'),
-      confirmLabel: t('batch.discardConfirm'),
-      cancelLabel: t('batch.discardCancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
+  useLeaveGuard(rows.length > 0, {
+    title: t('batch.discardTitle'),
+    message: t('batch.discardMessage'),
+    confirmLabel: t('batch.discardConfirm'),
+    cancelLabel: t('batch.discardCancel'),
+    isDestructive: true,
   });
 
   function replaceRows(nextRows: readonly ProductRow[]): void {

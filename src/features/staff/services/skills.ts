@@ -3,7 +3,7 @@ import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import type { Employee } from '../../../shared/api';
 import { filterOptions } from '../../../shared/components';
-import { collapseWhitespace } from '../../../shared/forms';
+import { collapseWhitespace } from '../../../shared/domain';
 
 const MAXIMUM_SUGGESTION_COUNT = 6;
 const SKILL_SEPARATOR_PATTERN = /[,;،、，\n]/;

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import type { ConfirmOptions } from './ConfirmContext';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
@@ -8,9 +9,10 @@ import { useConfirmDiscard } from './useConfirmDiscard';
  */
 export function useLeaveGuard(
   isDirty: boolean,
+  prompt?: ConfirmOptions,
 ): (save: () => Promise<unknown>) => Promise<void> {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard(prompt);
   // A ref, because `save` can navigate before the next render.
   const isSaving = useRef(false);
 
