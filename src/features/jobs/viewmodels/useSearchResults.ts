@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { getRecentApprovalCutoff } from '../../../shared/domain';
 import { useDebouncedValue } from '../../../shared/hooks';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../../../shared/sync';
 import { getHistoryQuery, spansHistory } from '../services/historyQuery';
 import { excludeWorkingSet, searchRows } from '../services/searchRows';
-import { sortRows } from '../services/sortRows';
+import { createRowSorter } from '../services/sortRows';
 import type { SearchCriteriaModel } from './useSearchCriteria';
 
 /** Returns the matching rows of the working set at once, followed by the server's older rows as they load. */
@@ -40,13 +40,14 @@ export function useSearchResults({
   });
   const pages = needsHistory ? history.data?.pages : undefined;
 
+  const [sortRows] = useState(createRowSorter);
   // Sorting depends on no criterion, so a keystroke costs one linear pass.
   const knownRows = useMemo(() => {
     const serverRows = pages?.flatMap(page => page.rows) ?? [];
     return sortRows(workingSet).concat(
       excludeWorkingSet(serverRows, workingSet),
     );
-  }, [workingSet, pages]);
+  }, [sortRows, workingSet, pages]);
   const rows = useMemo(
     () =>
       searchRows(

@@ -1,16 +1,16 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
 import { fetchWorkingSet, type ApiClient, type ProductRow } from '../../api';
 import { indexById } from '../../domain';
 import { mergeRows, reuseUnchangedRows, type RowUpdate } from './mergeRows';
 import { workingSetQuery, type CachedWorkingSet } from './queries';
 
-const indexRows = weakMapMemoize(indexById<ProductRow>);
-
 /** The server's rows that the phone holds. Pending changes are never written here. */
 export class WorkingSetCache {
   /** The updates received since the latest `refresh` began; null outside a refresh. */
   private buffer: RowUpdate[] | null = null;
+  /** The rows that `rowsById` indexes. Updates change the index in place. */
+  private indexedRows: ProductRow[] = [];
+  private rowsById = new Map<string, ProductRow>();
 
   constructor(
     private readonly queryClient: QueryClient,
@@ -22,7 +22,7 @@ export class WorkingSetCache {
   }
 
   getRow(id: string): ProductRow | undefined {
-    return indexRows(this.getRows()).get(id);
+    return this.getRowsById().get(id);
   }
 
   /** Replaces the whole set, then applies the updates that the snapshot may have missed. */
@@ -32,9 +32,11 @@ export class WorkingSetCache {
     try {
       const data = await fetchWorkingSet(this.api);
       if (this.buffer === buffer) {
-        const snapshot = reuseUnchangedRows(this.getRows(), data.rows);
-        const rows = buffer.reduce(mergeRows, snapshot);
-        this.setData({ ...data, rows, syncedAtMs: Date.now() });
+        const rowsById = indexById(
+          reuseUnchangedRows(this.getRowsById(), data.rows),
+        );
+        buffer.forEach(update => mergeRows(rowsById, update));
+        this.setRows({ ...data, syncedAtMs: Date.now() }, rowsById);
       }
     } finally {
       if (this.buffer === buffer) {
@@ -46,9 +48,9 @@ export class WorkingSetCache {
   update(update: RowUpdate): void {
     this.buffer?.push(update);
     const data = this.getData();
-    const rows = data && mergeRows(data.rows, update);
-    if (rows && rows !== data.rows) {
-      this.setData({ ...data, rows });
+    const rowsById = this.getRowsById();
+    if (data && mergeRows(rowsById, update)) {
+      this.setRows(data, rowsById);
     }
   }
 
@@ -63,6 +65,25 @@ export class WorkingSetCache {
   /** Makes a refresh that is under way drop its snapshot. */
   cancelRefresh(): void {
     this.buffer = null;
+  }
+
+  /** Indexes the rows again if they were restored from storage or cleared. */
+  private getRowsById(): Map<string, ProductRow> {
+    const rows = this.getRows();
+    if (rows !== this.indexedRows) {
+      this.indexedRows = rows;
+      this.rowsById = indexById(rows);
+    }
+    return this.rowsById;
+  }
+
+  private setRows(
+    data: CachedWorkingSet,
+    rowsById: Map<string, ProductRow>,
+  ): void {
+    this.rowsById = rowsById;
+    this.indexedRows = Array.from(rowsById.values());
+    this.setData({ ...data, rows: this.indexedRows });
   }
 
   private getData(): CachedWorkingSet | undefined {

@@ -1,35 +1,41 @@
 import { buildRow } from '../../../../dev/testing/factories';
+import { indexById } from '../../domain';
 import { mergeRows, reuseUnchangedRows } from './mergeRows';
 
 const row = buildRow({ rowVersion: 5 });
 const otherRow = buildRow();
 
 test('a lower version never replaces a higher one', () => {
-  const rows = [row];
+  const rowsById = indexById([row]);
 
-  expect(
-    mergeRows(rows, { rows: [{ ...row, rowVersion: 4 }], removedIds: [] }),
-  ).toBe(rows);
+  const hasChanged = mergeRows(rowsById, {
+    rows: [{ ...row, rowVersion: 4 }],
+    removedIds: [],
+  });
+
+  expect(hasChanged).toBe(false);
+  expect(rowsById.get(row.id)).toBe(row);
 });
 
 test('an update replaces its row and keeps the identity of the others', () => {
   const newerRow = { ...row, rowVersion: 6 };
+  const rowsById = indexById([row, otherRow]);
 
-  const merged = mergeRows([row, otherRow], {
-    rows: [newerRow],
-    removedIds: [],
-  });
+  const hasChanged = mergeRows(rowsById, { rows: [newerRow], removedIds: [] });
 
-  expect(merged[0]).toBe(newerRow);
-  expect(merged[1]).toBe(otherRow);
+  expect(hasChanged).toBe(true);
+  expect(rowsById.get(row.id)).toBe(newerRow);
+  expect(rowsById.get(otherRow.id)).toBe(otherRow);
 });
 
 test('an update adds and removes rows', () => {
-  expect(mergeRows([row], { rows: [otherRow], removedIds: [row.id] })).toEqual([
-    otherRow,
-  ]);
+  const rowsById = indexById([row]);
+
+  mergeRows(rowsById, { rows: [otherRow], removedIds: [row.id] });
+
+  expect([...rowsById.values()]).toEqual([otherRow]);
 });
 
 test('a snapshot reuses unchanged rows', () => {
-  expect(reuseUnchangedRows([row], [{ ...row }])[0]).toBe(row);
+  expect(reuseUnchangedRows(indexById([row]), [{ ...row }])[0]).toBe(row);
 });

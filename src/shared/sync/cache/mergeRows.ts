@@ -1,38 +1,34 @@
 import type { ProductRow } from '../../api';
-import { indexById } from '../../domain';
 
 export interface RowUpdate {
   rows: readonly ProductRow[];
   removedIds: readonly string[];
 }
 
-/** A row replaces only a lower `rowVersion`. Returns `rows` itself if nothing changes. */
-export function mergeRows(rows: ProductRow[], update: RowUpdate): ProductRow[] {
-  const removedIds = new Set(update.removedIds);
-  const incomingRows = indexById(update.rows);
-  const mergedRows: ProductRow[] = [];
+/** Applies `update` to `rowsById`, where a row replaces only a lower `rowVersion`. Returns true if anything changed. */
+export function mergeRows(
+  rowsById: Map<string, ProductRow>,
+  update: RowUpdate,
+): boolean {
   let hasChanged = false;
-  for (const row of rows) {
-    const incoming = incomingRows.get(row.id);
-    incomingRows.delete(row.id);
-    const isNewer = incoming && incoming.rowVersion > row.rowVersion;
-    const isRemoved = removedIds.has(row.id);
-    hasChanged ||= isNewer || isRemoved;
-    if (!isRemoved) {
-      mergedRows.push(isNewer ? incoming : row);
+  for (const row of update.rows) {
+    const cached = rowsById.get(row.id);
+    if (!cached || row.rowVersion > cached.rowVersion) {
+      rowsById.set(row.id, row);
+      hasChanged = true;
     }
   }
-  return hasChanged || incomingRows.size > 0
-    ? mergedRows.concat([...incomingRows.values()])
-    : rows;
+  for (const id of update.removedIds) {
+    hasChanged = rowsById.delete(id) || hasChanged;
+  }
+  return hasChanged;
 }
 
 /** Returns `snapshot`, reusing the cached object of each unchanged row so that it does not re-render. */
 export function reuseUnchangedRows(
-  cachedRows: readonly ProductRow[],
+  cachedById: ReadonlyMap<string, ProductRow>,
   snapshot: readonly ProductRow[],
 ): ProductRow[] {
-  const cachedById = indexById(cachedRows);
   return snapshot.map(row => {
     const cached = cachedById.get(row.id);
     return cached?.rowVersion === row.rowVersion ? cached : row;
