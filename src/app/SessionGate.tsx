@@ -36,6 +36,7 @@ export default function SessionGate({ config }: Props) {
             previousSignIn={state.previousSignIn}
             endReason={state.endReason}
             onSignIn={session => manager.signIn(session)}
+            onNoAccess={() => manager.removeCachedData()}
           />
         </UiProvider>
       );

@@ -87,6 +87,14 @@ export class SessionManager extends ObservableState<SessionState> {
     return this.end('signedOut');
   }
 
+  /** Removes stored records and files while no one is signed in. The queue stays. */
+  async removeCachedData(): Promise<void> {
+    await Promise.allSettled([
+      this.storage.removeByPrefix(CACHE_KEY_PREFIX),
+      removeCachedFiles(this.device.files),
+    ]);
+  }
+
   async discardUnreadableQueue(): Promise<void> {
     // If the removal fails, `start` reports the unreadable queue again.
     await this.storage.removeByPrefix(QUEUE_KEY_PREFIX).catch(() => {});
@@ -144,11 +152,9 @@ export class SessionManager extends ObservableState<SessionState> {
         unsentChangeCount: workspace.queue.store.getState().changes.length,
       };
       this.closeWorkspace();
-      const keepsCache = endReason === 'expired';
       await Promise.allSettled([
         this.device.secureStorage.removeItem(SESSION_KEY),
-        keepsCache || this.storage.removeByPrefix(CACHE_KEY_PREFIX),
-        keepsCache || removeCachedFiles(this.device.files),
+        endReason !== 'expired' && this.removeCachedData(),
       ]);
       this.setState({ phase: 'signedOut', previousSignIn, endReason });
     });

@@ -98,3 +98,17 @@ test("signing in as someone else asks before removing another user's changes", a
     ),
   ).toBeOnTheScreen();
 });
+
+test('a sign-in without access removes the cache that an expired session left', async () => {
+  const device = createTestDevice();
+  await device.keyValueStorage.setItem('cache:earlier', '{}');
+  await renderApp(server, { isSignedIn: false, device });
+  submitField('E-mail', 'nadia@workshop.example', 'Send code');
+  const codeField = await screen.findByLabelText('Six-digit code');
+  server.fault = 403;
+
+  fireEvent.changeText(codeField, FAKE_SIGN_IN_CODE);
+
+  await screen.findByText('No access to the manager app');
+  expect(await device.keyValueStorage.getAllKeys()).toEqual([]);
+});

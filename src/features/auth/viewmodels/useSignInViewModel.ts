@@ -21,6 +21,8 @@ export interface SignInOptions {
   previousSignIn: PreviousSignIn | null;
   endReason: SessionEndReason | null;
   onSignIn(session: Session): Promise<void>;
+  /** An expired session leaves its cache, which an account without access must not keep. */
+  onNoAccess(): Promise<void>;
 }
 
 /** The steps of signing in. Its requests reject, and each step shows the failure beside its field. */
@@ -29,6 +31,7 @@ export function useSignInViewModel({
   previousSignIn,
   endReason,
   onSignIn,
+  onNoAccess,
 }: SignInOptions) {
   const { t } = useTranslation('auth');
   const confirm = useConfirm();
@@ -103,6 +106,7 @@ export function useSignInViewModel({
         if (!hasErrorCode(error, 'no_access')) {
           throw error;
         }
+        await onNoAccess();
         setStep('noAccess');
       }
     },

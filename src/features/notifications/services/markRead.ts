@@ -1,7 +1,7 @@
 import { markNotificationsRead } from '../../../shared/api';
 import { getNotificationsQuery, type Workspace } from '../../../shared/sync';
 
-/** Shows the notifications as read at once. If the request fails, they are unread again after the next sync. */
+/** Shows the notifications as read at once. If the request fails, the next fetch of the inbox repeats it. */
 export function markRead({ api, cache }: Workspace, ids: string[]): void {
   if (ids.length === 0) {
     return;

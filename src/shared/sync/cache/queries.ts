@@ -4,10 +4,10 @@ import {
   getOrder,
   getProduct,
   getStaff,
-  listNotifications,
   type ApiClient,
   type WorkingSetRows,
 } from '../../api';
+import { fetchNotifications } from './fetchNotifications';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -48,7 +48,8 @@ export function getStaffQuery(client: ApiClient) {
 export function getNotificationsQuery(client: ApiClient) {
   return queryOptions({
     queryKey: ['notifications'],
-    queryFn: async () => (await listNotifications({ client })).data,
+    queryFn: ({ client: queryClient, queryKey }) =>
+      fetchNotifications(client, () => queryClient.getQueryData(queryKey)),
     meta: { retention: 'pinned' },
     staleTime: Infinity,
   });
