@@ -50,7 +50,6 @@ class FuzzingRecords:
             "jobId": lambda: str(self.job.id),
             "formId": lambda: str(self.job.pending_form_id),
             "key": lambda: factory.create_photo(self.job.pending_form_id).key,
-            "photos": lambda: [encode_image()],
             "departmentId": lambda: str(factory.department.id),
             "employeeId": lambda: str(self.employee.id),
             "assigneeId": lambda: str(factory.create_employee().id),
@@ -70,6 +69,8 @@ class FuzzingRecords:
             case "get_labels":
                 values.pop("orderId", None)
                 values.setdefault("productId", None)
+            case "submit_form":
+                getters["photos"] = lambda: [encode_image()]
             case "pair_worker":
                 getters["code"] = self.create_pairing_code
             case "verify_code":
