@@ -1,9 +1,5 @@
 import type { ProductRow } from '../../../shared/api';
-import {
-  getProductStatus,
-  isOpen,
-  PRIORITY_RANKS,
-} from '../../../shared/domain';
+import { getProductStatus, PRIORITY_RANKS } from '../../../shared/domain';
 
 const OPEN_RANK = 0;
 const APPROVED_RANK = 1;
