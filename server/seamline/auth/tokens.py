@@ -4,11 +4,13 @@ import hmac
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
 
+from seamline.clock import get_current_time
 from seamline.errors import ApiError, ErrorCode
 
 _ALGORITHM = "HS256"
@@ -44,6 +46,15 @@ def encode_token(claims: TokenClaims, audience: Audience, secret: SecretStr) -> 
 
 def decode_token(token: str, audience: Audience, secret: SecretStr) -> TokenClaims:
     """Refuse a `token` that is malformed, forged, expired or issued for another audience."""
+    claims = _verify_token(token, audience, secret)
+    if claims.expires_at <= get_current_time():
+        raise UnauthenticatedError
+    return claims
+
+
+# A client sends the same token with every request. Refusals are not cached.
+@lru_cache(maxsize=1024)
+def _verify_token(token: str, audience: Audience, secret: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,

@@ -1,13 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    SQLColumnExpression,
+    bindparam,
+    case,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.enums import JobStatus
 from seamline.forms.models import Review, TailoringForm
 from seamline.jobs import schemas
 from seamline.jobs.models import Job, StatusEvent
-from seamline.scope import build_scope_condition
+from seamline.scope import build_scope_condition, cache_by_scope
 from seamline.staff.models import Employee, Team, User
 
 
@@ -60,13 +69,18 @@ _EVENTS = (
 )
 
 
+@cache_by_scope
+def _select_product_events(user: User) -> Executable:
+    return _EVENTS.where(
+        build_scope_condition(user, Job.department_id), Job.product_id == bindparam("product_id")
+    )
+
+
 async def load_status_events(
     session: AsyncSession, user: User, product_id: str
 ) -> list[schemas.StatusEvent]:
     """Load the events of the product's jobs that are in the user's scope, oldest first."""
-    records = await session.execute(
-        _EVENTS.where(build_scope_condition(user, Job.department_id), Job.product_id == product_id)
-    )
+    records = await session.execute(_select_product_events(user), {"product_id": product_id})
     return [
         schemas.StatusEvent.model_validate(
             {**record, "rejection_reasons": record["rejection_reasons"] or []}

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.clock import get_current_time
@@ -18,7 +18,7 @@ from seamline.products.models import Product
 from seamline.products.rows import load_product_row
 from seamline.products.schemas import JobWriteResult
 from seamline.products.writes import record_row_change
-from seamline.scope import build_scope_condition
+from seamline.scope import build_scope_condition, cache_by_scope
 from seamline.staff.models import Employee, User
 
 Actor = User | Employee
@@ -159,24 +159,31 @@ def record_event(write: JobWrite, event: StatusEvent) -> None:
     write.session.add(event)
 
 
-def _build_access_condition(actor: Actor) -> ColumnElement[bool]:
-    if isinstance(actor, Employee):
-        return build_assignee_condition(actor.id)
-    return and_(
-        build_scope_condition(actor, Job.department_id),
-        build_scope_condition(actor, Product.department_id),
+# Both rows are locked, so after a wait PostgreSQL returns the newest version of both.
+_LOCK_JOB = (
+    select(Product, Job)
+    .join(Job, Job.product_id == Product.id)
+    .where(Job.id == bindparam("job_id"))
+    .with_for_update(of=(Product, Job), key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+
+@cache_by_scope
+def _select_job_in_scope(user: User) -> Select[Product, Job]:
+    return _LOCK_JOB.where(
+        build_scope_condition(user, Job.department_id),
+        build_scope_condition(user, Product.department_id),
     )
 
 
 async def _lock_job(session: AsyncSession, actor: Actor, job_id: UUID) -> tuple[Product, Job]:
-    # Both rows are locked, so after a wait PostgreSQL returns the newest version of both.
-    result = await session.execute(
-        select(Product, Job)
-        .join(Job, Job.product_id == Product.id)
-        .where(Job.id == job_id, _build_access_condition(actor))
-        .with_for_update(of=(Product, Job), key_share=True)
-        .execution_options(populate_existing=True)
+    statement = (
+        _LOCK_JOB.where(build_assignee_condition(actor.id))
+        if isinstance(actor, Employee)
+        else _select_job_in_scope(actor)
     )
+    result = await session.execute(statement, {"job_id": job_id})
     record = result.one_or_none()
     if record is None:
         raise NotFoundError("Job")

@@ -1,4 +1,4 @@
-from sqlalchemy import func, select
+from sqlalchemy import Executable, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.errors import NotFoundError
@@ -6,15 +6,20 @@ from seamline.jobs.history import load_status_events
 from seamline.products.models import Product
 from seamline.products.rows import PRODUCT_ROWS
 from seamline.products.schemas import ProductDetail, ProductRow, TargetTemplate
-from seamline.scope import build_scope_condition
+from seamline.scope import build_scope_condition, cache_by_scope
 from seamline.staff.models import User
 
 
-async def load_product_detail(session: AsyncSession, user: User, product_id: str) -> ProductDetail:
-    statement = PRODUCT_ROWS.add_columns(Product.created_at).where(
-        build_scope_condition(user, Product.department_id), Product.id == product_id
+@cache_by_scope
+def _select_product(user: User) -> Executable:
+    return PRODUCT_ROWS.add_columns(Product.created_at).where(
+        build_scope_condition(user, Product.department_id), Product.id == bindparam("product_id")
     )
-    record = (await session.execute(statement)).one_or_none()
+
+
+async def load_product_detail(session: AsyncSession, user: User, product_id: str) -> ProductDetail:
+    result = await session.execute(_select_product(user), {"product_id": product_id})
+    record = result.one_or_none()
     if record is None:
         raise NotFoundError("Product")
     return ProductDetail(

@@ -15,7 +15,7 @@ from seamline.orders.models import Order
 from seamline.orders.queries import build_order_search_condition
 from seamline.pagination import DEFAULT_PAGE_SIZE, CursorTime, decode_cursor, encode_cursor
 from seamline.products.models import Product
-from seamline.products.rows import PRODUCT_ROWS
+from seamline.products.rows import ROW_JSON
 from seamline.products.schemas import ProductStatusFilter
 from seamline.products.status import build_status_condition
 from seamline.schemas import MAX_BATCH_SIZE, ApiModel, ProductId, ShortText
@@ -29,9 +29,10 @@ APPROVAL_CURSOR = TypeAdapter(tuple[CursorTime, ProductId])
 
 SAMPLE_SIZE = 300
 
-_SORT_COLUMNS = (Product.id, Product.due_date, Product.approved_at)
-_CANDIDATES = select(*_SORT_COLUMNS).outerjoin(Job, Job.id == Product.current_job_id)
-_ROWS = PRODUCT_ROWS.add_columns(*_SORT_COLUMNS)
+_CANDIDATES = select(Product.id, Product.due_date, Product.approved_at).outerjoin(
+    Job, Job.id == Product.current_job_id
+)
+_ROWS = _CANDIDATES.add_columns(ROW_JSON)
 
 Columns = TypeVarTuple("Columns")
 
@@ -80,25 +81,17 @@ def _build_filters(user: User, search: ProductSearch, today: date) -> list[Colum
 def _select_first(
     statement: Select[*Columns], search: ProductSearch, row_limit: int
 ) -> Select[*Columns]:
-    """Sort and limit `statement`, which must select the columns of `_SORT_COLUMNS`."""
+    """Sort and limit `statement`, which must select the columns of `_CANDIDATES`."""
     columns = statement.selected_columns
     if search.sorts_by_approval:
         return statement.order_by(columns.approved_at.desc(), columns.id.desc()).limit(row_limit)
     return statement.order_by(columns.due_date, columns.id).limit(row_limit)
 
 
-async def _can_scan_in_order(
+async def _has_early_match(
     session: AsyncSession, search: ProductSearch, candidates: Select[*Columns]
 ) -> bool:
-    """Predict whether reading `candidates` in sort order soon fills a page.
-
-    The planner assumes evenly spread matches. It would read the whole history to reach those of
-    a recent order number or a new employee.
-    """
-    if search.employee_id:
-        return False
-    if not search.query:
-        return True
+    """Return whether `search.query` matches one of the first candidates in sort order."""
     sample = _select_first(candidates.add_columns(Product.order_id), search, SAMPLE_SIZE).subquery()
     order_matches = select(build_order_search_condition(search.query)).where(
         Order.id == sample.c.order_id
@@ -109,26 +102,37 @@ async def _can_scan_in_order(
     return await session.scalar(matches.limit(1)) is not None
 
 
+async def _build_match_condition(
+    session: AsyncSession, search: ProductSearch, filters: list[ColumnElement[bool]], row_limit: int
+) -> ColumnElement[bool]:
+    """Match at least the first `row_limit` products of a search for a text or an employee."""
+    candidates = _CANDIDATES.where(*filters)
+    branches = [candidates]
+    if search.query:
+        # Separate branches let each match use its own index and stop at the limit. OR would not.
+        matching_orders = select(Order.id).where(build_order_search_condition(search.query))
+        branches = [
+            candidates.where(build_search_condition(Product.id, search.query)),
+            candidates.where(Product.order_id.in_(matching_orders)),
+        ]
+    # The planner assumes evenly spread matches. It would read the whole history in sort order to
+    # reach those of a new employee or a recent order number. OFFSET 0 makes it collect them first.
+    if search.employee_id or not await _has_early_match(session, search, candidates):
+        branches = [select(branch.offset(0).subquery()) for branch in branches]
+    matches = union_all(*(_select_first(branch, search, row_limit) for branch in branches))
+    return Product.id.in_(select(matches.subquery().c.id))
+
+
 async def render_product_page(
     session: AsyncSession, user: User, search: ProductSearch, today: date
 ) -> str:
     """Return a `ProductPage` as JSON, without parsing its rows."""
     # The extra row shows whether a next page exists.
     row_limit = search.limit + 1
-    candidates = _CANDIDATES.where(*_build_filters(user, search, today))
-    branches = [candidates]
-    if search.query:
-        # Separate branches let each match use its own index and stop at the limit. OR would not.
-        matching_orders = select(Order.id).where(build_order_search_condition(search.query))
-        branches = [
-            candidates.where(build_search_condition(Product.id, search.id_query)),
-            candidates.where(Product.order_id.in_(matching_orders)),
-        ]
-    if not await _can_scan_in_order(session, search, candidates):
-        # OFFSET 0 makes PostgreSQL collect the matches before it sorts them.
-        branches = [select(branch.offset(0).subquery()) for branch in branches]
-    matches = union_all(*(_select_first(branch, search, row_limit) for branch in branches))
-    statement = _ROWS.where(Product.id.in_(select(matches.subquery().c.id)))
+    filters = _build_filters(user, search, today)
+    if search.query or search.employee_id:
+        filters = [await _build_match_condition(session, search, filters, row_limit)]
+    statement = _ROWS.where(*filters)
     records = (await session.execute(_select_first(statement, search, row_limit))).all()
 
     page = records[: search.limit]

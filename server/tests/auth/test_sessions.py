@@ -43,6 +43,15 @@ def test_expired_token_is_refused(client, settings, claims):
     assert_error(get_profile(client, token), 401, "unauthenticated")
 
 
+def test_token_that_was_accepted_is_refused_once_it_expires(client, settings, claims, monkeypatch):
+    token = encode_token(claims, Audience.MANAGER, settings.jwt_secret)
+    read_json(get_profile(client, token))
+
+    monkeypatch.setattr("seamline.auth.tokens.get_current_time", lambda: claims.expires_at)
+
+    assert_error(get_profile(client, token), 401, "unauthenticated")
+
+
 def test_token_signed_with_another_secret_is_refused(client, claims):
     token = encode_token(claims, Audience.MANAGER, SecretStr("0123456789abcdef" * 4))
 
