@@ -14,6 +14,7 @@ from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from seamline.enums import PhotoSize
 from seamline.errors import ApiError, ErrorCode, InvalidFieldError
+from seamline.photos.storage import EncodedPhoto
 
 logger = logging.getLogger(__name__)
 
@@ -27,8 +28,6 @@ REDUCED_STRIP_HEIGHT = 16
 
 # Largest first: each size is scaled down from the one before.
 MAX_EDGE_PIXELS = {PhotoSize.FULL: 2000, PhotoSize.THUMBNAIL: 400}
-
-EncodedPhoto = dict[PhotoSize, bytes]
 
 # glibc keeps freed blocks of up to 32 MiB, and returns larger ones to the operating system.
 Image.core.set_block_size(64 * 1024 * 1024)

@@ -13,6 +13,8 @@ from seamline.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 
+EncodedPhoto = dict[PhotoSize, bytes]
+
 
 def create_photo_key() -> str:
     return secrets.token_hex(16)
@@ -23,9 +25,7 @@ def get_photo_path(directory: Path, key: str, size: PhotoSize) -> Path:
     return directory / key[:2] / f"{key}.{size}.jpg"
 
 
-async def store_photos(
-    directory: Path, photos_by_key: Mapping[str, Mapping[PhotoSize, bytes]]
-) -> None:
+async def store_photos(directory: Path, photos_by_key: Mapping[str, EncodedPhoto]) -> None:
     """Write every file durably, or none."""
     contents_by_path = {
         get_photo_path(directory, key, size): content

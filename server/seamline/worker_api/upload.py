@@ -16,8 +16,7 @@ from starlette.requests import ClientDisconnect
 from seamline.body_limit import MAX_JSON_MEGABYTES, MAX_PHOTO_COUNT, MAX_PHOTO_MEGABYTES, MEGABYTE
 from seamline.errors import ApiError, ErrorCode, InvalidFieldError
 from seamline.forms.schemas import FormSubmission
-from seamline.photos.processing import EncodedPhoto, process_photos
-from seamline.photos.storage import report_storage_failure
+from seamline.photos.storage import EncodedPhoto, report_storage_failure
 
 MEDIA_TYPE = "multipart/form-data"
 
@@ -78,6 +77,9 @@ class _StrictParser(MultiPartParser):
 
 
 async def read_submission(request: Request) -> tuple[FormSubmission, list[EncodedPhoto]]:
+    # Imported here, so a process that receives no forms never loads Pillow.
+    from seamline.photos.processing import process_photos
+
     parts = await _read_parts(request)
     try:
         submission = _parse_form_part(parts)
