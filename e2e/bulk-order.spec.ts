@@ -78,7 +78,6 @@ test('a 120-garment order is created, labelled and shared among 6 tailors in at 
   const labels = await phone.catchSharedFile(() => tapButton(page, /A4 sheet/));
 
   await tapButton(page, `Assign ${GARMENT_COUNT} unassigned`);
-  await tapButton(page, 'Select all');
   await tapButton(page, `Assign ${GARMENT_COUNT} garments`);
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('tab', { name: 'Share evenly' }).click();

@@ -148,7 +148,6 @@ test("the flag moves a deactivated tailor's jobs to a colleague", async ({
   });
 
   await getButton(page, 'Reassign').click();
-  await getButton(page, 'Select all').click();
   await getButton(page, 'Assign 2 garments').click();
   await page.getByRole('radio', { name: colleague.name }).click();
   await page.getByRole('button', { name: `to ${colleague.name}` }).click();
@@ -158,7 +157,6 @@ test("the flag moves a deactivated tailor's jobs to a colleague", async ({
       .poll(async () => (await workshop.getRow(id)).job?.assigneeId)
       .toBe(colleague.id);
   }
-  await getButton(page, 'Back').click();
   await expect(
     getButton(page, `${colleague.name}: 2 in progress, 0 paused`),
   ).toBeVisible();

@@ -67,11 +67,9 @@ test("a supervisor assigns an order's unassigned garments, and cannot edit the o
   ).toHaveCount(0);
 
   await getButton(page, 'Assign 3 unassigned').click();
-  await getButton(page, 'Select all').click();
   await getButton(page, 'Assign 3 garments').click();
   await page.getByRole('radio', { name: tailor.name }).click();
   await getButton(page, new RegExp(`to ${tailor.name}`)).click();
-  await getButton(page, 'Back').click();
 
   await expect(getButton(page, 'In Progress: 3')).toBeVisible();
 });

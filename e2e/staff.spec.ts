@@ -114,7 +114,6 @@ test('deactivating an employee counts their open jobs and leads to reassigning t
     '2 open jobs will need reassigning.',
   );
   await confirmAction(page, 'Deactivate');
-  await getButton(page, 'Select all').click();
   await getButton(page, /ssign 2 garments/).click();
   await page.getByRole('radio', { name: successor.name }).click();
   await getButton(page, new RegExp(`to ${successor.name}`)).click();
@@ -122,6 +121,32 @@ test('deactivating an employee counts their open jobs and leads to reassigning t
   await expect
     .poll(async () => (await workshop.getRow(row.id)).job?.assigneeId)
     .toBe(successor.id);
+});
+
+test('the job of a team with no active member can be reassigned apart from the others', async ({
+  page,
+  phone,
+  workshop,
+}) => {
+  const tailor = await workshop.createEmployee();
+  const successor = await workshop.createEmployee();
+  const team = await workshop.createTeam([tailor]);
+  const ownRow = await workshop.createJob(tailor);
+  const teamRow = await workshop.createJob(team);
+  await openStaffTab(phone, 'Employees');
+  await openRecord(page, tailor.name);
+  await getButton(page, 'Deactivate').click();
+  await confirmAction(page, 'Deactivate');
+
+  await getButton(page, 'Deselect all').click();
+  await getButton(page, 'Select all').click();
+  await expect(page.getByRole('checkbox', { name: teamRow.id })).toBeChecked();
+  await page.getByRole('checkbox', { name: ownRow.id }).click();
+  await getButton(page, 'Assign 1 garment').click();
+  await page.getByRole('radio', { name: successor.name }).click();
+  await getButton(page, `Reassign to ${successor.name}`).click();
+
+  await expect(page.getByText('1 open job needs reassigning.')).toBeVisible();
 });
 
 test('a deactivated employee is reactivated', async ({

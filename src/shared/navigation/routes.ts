@@ -16,7 +16,7 @@ export type RouteParameters = {
         /** With `status: 'approved'`, starts with the last 7 days only. */
         isRecentOnly?: boolean;
         focusSearch?: boolean;
-        /** Opens in selection mode, for example to move all of a tailor's jobs. */
+        /** Opens with every row selected, and closes when the selection is assigned or given up. */
         startSelecting?: boolean;
       })
     | undefined;

@@ -33,7 +33,9 @@ export function useJobListViewModel() {
   const selection = useSelection({
     knownRows,
     visibleRows: rows,
-    skipsTeamJobs: Boolean(filters.employeeId),
+    // A team job needs reassigning only if its team has no active member left.
+    skipsTeamJobs:
+      Boolean(filters.employeeId) && criteria.status !== 'needs_reassigning',
   });
   const { hasNextPage, canLoadMore, loadMore } = history;
 

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import type { ProductRow } from '../../../shared/api';
 import { useToast } from '../../../shared/components';
-import { useRouteParameters } from '../../../shared/navigation';
+import {
+  useAppNavigation,
+  useRouteParameters,
+} from '../../../shared/navigation';
 import { isAssignable } from '../../assignment';
 
 interface Options {
@@ -22,10 +25,11 @@ export function useSelection({
 }: Options) {
   const { t } = useTranslation('jobs');
   const toast = useToast();
+  const navigation = useAppNavigation();
   const startsSelecting = useRouteParameters<'JobList'>()?.startSelecting;
   /** Null outside selection mode. */
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
-    startsSelecting ? new Set() : null,
+    () => (startsSelecting ? new Set(visibleRows.map(row => row.id)) : null),
   );
   const isSelecting = selectedIds !== null;
 
@@ -42,7 +46,14 @@ export function useSelection({
     row => !skipsTeamJobs || row.job?.assigneeType !== 'team',
   );
 
-  const stop = useCallback(() => setSelectedIds(null), []);
+  // A list that was opened for selecting closes with its selection.
+  const stop = useCallback(() => {
+    if (!startsSelecting) {
+      setSelectedIds(null);
+    } else if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [startsSelecting, navigation]);
 
   const toggle = useCallback(
     (row: ProductRow) => {

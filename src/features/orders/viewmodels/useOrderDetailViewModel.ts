@@ -69,11 +69,11 @@ export function useOrderDetailViewModel() {
     cancelSheet: useDisclosure(),
     submitCancellation,
     editOrder: () => navigation.navigate('OrderForm', { orderId }),
-    addProducts: () => navigation.push('ProductForm', { orderId }),
+    addProducts: () => navigation.navigate('ProductForm', { orderId }),
     openGarments: (status: StatusFilter) =>
-      navigation.push('JobList', { orderId, status }),
+      navigation.navigate('JobList', { orderId, status }),
     startAssigning: () =>
-      navigation.push('JobList', {
+      navigation.navigate('JobList', {
         orderId,
         status: 'unassigned',
         startSelecting: true,
