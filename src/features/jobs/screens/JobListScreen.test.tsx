@@ -200,6 +200,15 @@ test('the Approved tile lists 7 days, and "Show earlier" pages further back', as
   expect(await screen.findByText('3 garments')).toBeVisible();
 });
 
+test('the second tap of a double tap on a card cannot pause its job', async () => {
+  await openList([buildJobRow('A-1')]);
+
+  fireEvent.press(screen.getByRole('button', { name: /A-1/ }));
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeDisabled();
+  await screen.findByRole('button', { name: 'Pause', disabled: false });
+});
+
 describe('selection', () => {
   test('a long press starts it with that card', async () => {
     await openList([buildRow({ id: 'A-1' }), buildRow({ id: 'A-2' })]);

@@ -54,6 +54,7 @@ export default function JobFooter({ row }: Props) {
             variant={isPaused ? 'primary' : 'secondary'}
             icon={isPaused ? 'play-outline' : 'pause'}
             label={t(isPaused ? 'actions.resume' : 'actions.pause')}
+            isLocked={!model.isSettled}
             onPress={() => (isPaused ? model.resumeJob() : model.pauseJob())}
           />
           <Button

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { PauseReason, ProductRow } from '../../../shared/api';
 import { useToast } from '../../../shared/components';
 import { getProductStatus, type JobAction } from '../../../shared/domain';
 import { useDisclosure } from '../../../shared/hooks';
+import { useIsSettled } from '../../../shared/hooks/useIsSettled';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useFailedChange, useJobActions } from '../../../shared/sync';
 
@@ -11,6 +13,9 @@ export function useJobFooterViewModel(row: ProductRow) {
   const navigation = useAppNavigation();
   const toast = useToast();
   const { submit } = useJobActions();
+  const isFocused = useIsFocused();
+  const assignSheet = useDisclosure();
+  const reasonSheet = useDisclosure();
 
   async function submitAction(action: JobAction, message: string) {
     const changes = await submit([{ row, action }]);
@@ -22,8 +27,12 @@ export function useJobFooterViewModel(row: ProductRow) {
   return {
     status: getProductStatus(row),
     failedChange: useFailedChange(row.id),
-    assignSheet: useDisclosure(),
-    reasonSheet: useDisclosure(),
+    assignSheet,
+    reasonSheet,
+    // Pause and Resume act without a second step, so they ignore stray taps.
+    isSettled: useIsSettled(
+      isFocused && !assignSheet.isOpen && !reasonSheet.isOpen,
+    ),
     pauseJob: (reason?: PauseReason) =>
       submitAction(
         { type: 'pause', reason },

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../shared/api';
+import { useIsSettled } from '../../../shared/hooks/useIsSettled';
 import {
   getFormQuery,
   hasFailed,
@@ -9,7 +10,6 @@ import {
 } from '../../../shared/sync';
 import { useErrorMessage } from '../../../shared/workshop';
 import { useDecision, type DecisionOptions } from './useDecision';
-import { useIsSettled } from './useIsSettled';
 
 export interface FormReviewOptions extends DecisionOptions {
   productId: string;

@@ -14,7 +14,9 @@ beforeEach(async () => {
 afterEach(() => server.stop());
 
 async function pressLastButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  fireEvent.press(
+    (await screen.findAllByRole('button', { name, disabled: false })).at(-1),
+  );
 }
 
 async function openProductOffline() {
