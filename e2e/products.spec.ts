@@ -58,9 +58,12 @@ test.describe('creating', () => {
     await openNewProductForm(phone, workshop);
     await getTextbox(page, 'Product ID').fill(` ${id.toLowerCase()} `);
     await getButton(page, /^Order:/).click();
+    await page.getByRole('searchbox').fill('Hotel Marlow');
     await getButton(page, 'New order').click();
+    await expect(getTextbox(page, 'Customer reference')).toHaveValue(
+      'Hotel Marlow',
+    );
     await getTextbox(page, 'Order number').fill(`N-${workshop.suffix}`);
-    await getTextbox(page, 'Customer reference').fill('Hotel Marlow');
     await getTextbox(page, 'Garment type').fill('Waistcoat');
     await selectOption(page, /^Department:/, workshop.department.name);
     await getButton(page, /^Due date:/).click();
@@ -222,7 +225,7 @@ test.describe('editing and removing', () => {
     workshop,
   }) => {
     const row = await workshop.createProduct();
-    const orderNumber = `M-${workshop.suffix}`;
+    const orderNumber = `M1-${workshop.suffix}`;
     await signInAsManager(phone, workshop);
     await scanProduct(phone, row.id);
     await getButton(page, 'Edit product').click();

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import type { Order } from '../../../shared/api';
+import { normalizeDigits } from '../../../shared/domain';
 import { useDebouncedValue, useDisclosure } from '../../../shared/hooks';
 import { useApi, useToday } from '../../../shared/sync';
 import { useErrorMessage } from '../../../shared/workshop';
@@ -67,10 +68,13 @@ export function useOrderField({ control, getValues, setValue }: ProductForm) {
       if (field.value === NEW_ORDER_ID) {
         closeSheet();
       } else {
+        // The query searched both fields; one without a digit is a customer's name.
+        const text = query.trim();
+        const isOrderNumber = /\d/.test(normalizeDigits(text));
         setOrder({
           id: NEW_ORDER_ID,
-          orderNumber: query.trim(),
-          customerRef: '',
+          orderNumber: isOrderNumber ? text : '',
+          customerRef: isOrderNumber ? '' : text,
         });
       }
     },
