@@ -31,7 +31,9 @@ test('a pause reason shows on the product and stays in the history', async ({
   await getButton(page, 'Pause with a reason').click();
   await page.getByRole('radio', { name: 'Machine fault' }).click();
 
-  await expect(page.getByText('On hold: Machine fault')).toBeVisible();
+  await expect(
+    page.getByText('Reason for pausing: Machine fault'),
+  ).toBeVisible();
   await expect
     .poll(async () => (await workshop.getRow(row.id)).job?.pauseReason)
     .toBe('machine_fault');

@@ -12,7 +12,7 @@ export default {
     teamMembers: 'Team members',
     instructions: 'Instructions',
     noInstructions: 'No instructions.',
-    pauseReason: 'On hold:',
+    pauseReason: 'Reason for pausing:',
     cancellationReason: 'Reason for cancelling:',
     employeeUnavailable:
       '{{name}} has been deactivated. Give this job to someone else.',
