@@ -30,6 +30,24 @@ async function readQrCode(page, locator) {
   return decodeQrCode(pixels, width, height)?.data;
 }
 
+test('a department that is added from the employee form is chosen there', async ({
+  page,
+  phone,
+}) => {
+  await phone.signIn(LOGINS.admin);
+  await getButton(page, 'Menu').click();
+  await getButton(page, 'Staff & Teams').click();
+  await getButton(page, 'Add employee').click();
+  await getTextbox(page, 'Name').fill('Amina Diallo');
+
+  await getButton(page, 'Add department').click();
+  await getTextbox(page, 'Name').fill('Shirts');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Department: Shirts')).toBeVisible();
+  await expect(getTextbox(page, 'Name')).toHaveValue('Amina Diallo');
+});
+
 test('an admin sets up an empty workshop and takes a garment to Approved', async ({
   page,
   phone,

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   useController,
   type Control,
@@ -6,6 +7,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Field, SelectField } from '../../../shared/components';
+import { getDefaultDepartmentId } from '../../../shared/domain';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useStaff } from '../../../shared/sync';
 
@@ -30,6 +32,15 @@ export default function DepartmentField<Values extends FieldValues>({
     error: fieldState.error?.message,
   };
 
+  // The first department can be created from this field, after the form took its defaults.
+  const { value, onChange } = field;
+  const defaultId = getDefaultDepartmentId(departments);
+  useEffect(() => {
+    if (!value && defaultId) {
+      onChange(defaultId);
+    }
+  }, [value, defaultId, onChange]);
+
   if (departments.length === 0) {
     return (
       <Field {...fieldProps}>
@@ -50,8 +61,8 @@ export default function DepartmentField<Values extends FieldValues>({
         value: department.id,
         label: department.name,
       }))}
-      value={field.value}
-      onChange={field.onChange}
+      value={value}
+      onChange={onChange}
     />
   );
 }
