@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { fetchWorkingSet } from '../src/shared/api';
-import { expect, getRelativeDate, test } from './support';
+import { expect, getButton, getRelativeDate, test } from './support';
 
 const GARMENT_COUNT = 120;
 const MAXIMUM_TAP_COUNT = 25;
@@ -31,7 +31,7 @@ async function startTapCounter(page: Page) {
 }
 
 function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 /** Taps the field first, as a user must. */

@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 import { cancelProduct, updateEmployee } from '../src/shared/api';
-import { expect, getRelativeDate, test, type Workshop } from './support';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import {
+  chooseOption,
+  expect,
+  getButton,
+  getRelativeDate,
+  test,
+  type Workshop,
+} from './support';
 
 async function expectCards(
   page: Page,
@@ -25,15 +28,7 @@ async function chooseFilter(
 ): Promise<void> {
   await getButton(page, filterName).click();
   const sheet = page.getByRole('dialog', { name: filterName });
-  const option = sheet.getByRole('radio', { name: optionName });
-  // A long list has a search field and renders only its first options.
-  const searchField = sheet.getByRole('searchbox');
-  await expect(sheet.getByRole('radio').first()).toBeVisible();
-  if (await searchField.isVisible()) {
-    await searchField.fill(optionName);
-  }
-  await option.click();
-  await expect(sheet).toBeHidden();
+  await chooseOption(sheet, optionName);
 }
 
 async function createApprovedJob(workshop: Workshop) {

@@ -2,24 +2,16 @@ import { createOrder } from '../src/shared/api';
 import {
   createIdempotencyHeaders,
   expect,
+  getButton,
   getRelativeDate,
+  getVisibleText,
   LOGINS,
+  openMenuItem,
   test,
 } from './support';
-import { getButton } from './support/productSteps';
-
-/** Screens lower in the stack stay in the DOM, hidden. */
-function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
-
-async function openOrderList(page) {
-  await getButton(page, 'Menu').click();
-  await getButton(page, 'Orders').click();
-}
 
 async function openOrder(page, { orderNumber, customerRef }) {
-  await openOrderList(page);
+  await openMenuItem(page, 'Orders');
   await page.getByRole('searchbox').fill(customerRef.toLowerCase());
   await getButton(page, new RegExp(orderNumber)).click();
   await expect(
@@ -81,7 +73,7 @@ test('a manager creates an order after its duplicate number is refused beside th
 }) => {
   const numberField = page.getByRole('textbox', { name: 'Order number' });
   await phone.signIn(await workshop.createUser('manager'));
-  await openOrderList(page);
+  await openMenuItem(page, 'Orders');
   await getButton(page, 'New order').click();
   await numberField.fill(workshop.order.orderNumber);
   await getButton(page, /^Due date/).click();
@@ -173,7 +165,7 @@ test('offline, a listed order that was never opened can be found and read', asyn
 }) => {
   await workshop.createProducts(2);
   await phone.signIn(workshop.supervisor);
-  await openOrderList(page);
+  await openMenuItem(page, 'Orders');
   await expect(getButton(page, /0 of 2 approved/)).toBeVisible();
   await getButton(page, 'Back').click();
   await phone.goOffline();
@@ -200,7 +192,7 @@ test.describe('with more orders than one page', () => {
       });
     }
     await phone.signIn(LOGINS.admin);
-    await openOrderList(page);
+    await openMenuItem(page, 'Orders');
   });
 
   test('scrolling reaches the oldest order', async ({ page }) => {

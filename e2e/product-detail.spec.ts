@@ -1,5 +1,4 @@
-import { expect, test } from './support';
-import { buildId, getButton, scanProduct } from './support/productSteps';
+import { expect, getButton, scanProduct, test } from './support';
 
 test('a supervisor shares the label as a PDF', async ({
   page,
@@ -7,7 +6,7 @@ test('a supervisor shares the label as a PDF', async ({
   workshop,
 }) => {
   const row = await workshop.createProduct({
-    ids: [buildId(workshop, '7/8 #2%')],
+    ids: [workshop.buildProductId('7/8 #2%')],
   });
   await phone.signIn(workshop.supervisor);
   await scanProduct(phone, row.id);

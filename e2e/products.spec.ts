@@ -2,18 +2,16 @@ import type { Page } from '@playwright/test';
 import { getProduct } from '../src/shared/api';
 import {
   expect,
+  getButton,
+  getHeading,
   getRelativeDate,
+  getTextbox,
+  scanProduct,
+  selectFieldOption,
   test,
   type Phone,
   type Workshop,
 } from './support';
-import {
-  buildId,
-  getButton,
-  getHeading,
-  getTextbox,
-  scanProduct,
-} from './support/productSteps';
 
 async function signInAsManager(phone: Phone, workshop: Workshop) {
   await phone.signIn(await workshop.createUser('manager'));
@@ -25,26 +23,14 @@ async function openNewProductForm(phone: Phone, workshop: Workshop) {
   await getButton(phone.page, 'Add product').first().click();
 }
 
-async function selectOption(page: Page, field: RegExp, option: string) {
-  await getButton(page, field).click();
-  const dialog = page.getByRole('dialog');
-  await expect(dialog).toBeVisible();
-  // Only a long list has a search field.
-  for (const searchbox of await dialog.getByRole('searchbox').all()) {
-    await searchbox.fill(option);
-  }
-  await dialog.getByRole('radio', { name: option }).click();
-  await expect(dialog).toBeHidden();
-}
-
 async function fillRequiredFields(
   page: Page,
   workshop: Workshop,
   garmentType = 'Shirt',
 ) {
-  await selectOption(page, /^Order:/, workshop.order.orderNumber);
+  await selectFieldOption(page, /^Order:/, workshop.order.orderNumber);
   await getTextbox(page, 'Garment type').fill(garmentType);
-  await selectOption(page, /^Department:/, workshop.department.name);
+  await selectFieldOption(page, /^Department:/, workshop.department.name);
 }
 
 test.describe('creating', () => {
@@ -53,7 +39,7 @@ test.describe('creating', () => {
     phone,
     workshop,
   }) => {
-    const id = buildId(workshop, 'A/1');
+    const id = workshop.buildProductId('A/1');
     const dueDate = getRelativeDate(12);
     await openNewProductForm(phone, workshop);
     await getTextbox(page, 'Product ID').fill(` ${id.toLowerCase()} `);
@@ -65,10 +51,10 @@ test.describe('creating', () => {
     );
     await getTextbox(page, 'Order number').fill(`N-${workshop.suffix}`);
     await getTextbox(page, 'Garment type').fill('Waistcoat');
-    await selectOption(page, /^Department:/, workshop.department.name);
+    await selectFieldOption(page, /^Department:/, workshop.department.name);
     await getButton(page, /^Due date:/).click();
     await phone.pickDate(dueDate);
-    await selectOption(page, /^Priority:/, 'High');
+    await selectFieldOption(page, /^Priority:/, 'High');
     await getTextbox(page, 'Instructions').fill('Five buttons.');
     await getButton(page, 'Create product').click();
 
@@ -91,7 +77,7 @@ test.describe('creating', () => {
     phone,
     workshop,
   }) => {
-    const id = buildId(workshop, 'SCAN');
+    const id = workshop.buildProductId('SCAN');
     await signInAsManager(phone, workshop);
     await scanProduct(phone, id);
     await getButton(page, 'Create product').click();
@@ -109,8 +95,8 @@ test.describe('creating', () => {
     workshop,
   }) => {
     const [firstId, lastId] = [
-      buildId(workshop, '001'),
-      buildId(workshop, '120'),
+      workshop.buildProductId('001'),
+      workshop.buildProductId('120'),
     ];
     await openNewProductForm(phone, workshop);
     await getTextbox(page, 'Product ID').fill(firstId);
@@ -132,8 +118,8 @@ test.describe('creating', () => {
     client,
   }) => {
     const [firstId, takenId] = [
-      buildId(workshop, '01'),
-      buildId(workshop, '02'),
+      workshop.buildProductId('01'),
+      workshop.buildProductId('02'),
     ];
     await workshop.createProduct({ ids: [takenId] });
     await openNewProductForm(phone, workshop);
@@ -159,7 +145,7 @@ test.describe('creating', () => {
     phone,
     workshop,
   }) => {
-    const id = buildId(workshop, 'T');
+    const id = workshop.buildProductId('T');
     const garmentType = `Kurta ${workshop.suffix}`;
     await workshop.createProduct({
       garmentType,

@@ -1,29 +1,26 @@
 import { WorkerSimulator } from '../dev/worker/WorkerSimulator';
 import { getStaff, listUsers } from '../src/shared/api';
-import { expect, LOGINS, test } from './support';
-import { getButton, getTextbox } from './support/productSteps';
+import {
+  confirmAction,
+  expect,
+  getButton,
+  getTextbox,
+  LOGINS,
+  openMenuItem,
+  selectFieldOption,
+  test,
+} from './support';
 
 async function openStaffTab(phone, tab) {
   const { page } = phone;
   await phone.signIn(LOGINS.admin);
-  await getButton(page, 'Menu').click();
-  await getButton(page, 'Staff & Teams').click();
+  await openMenuItem(page, 'Staff & Teams');
   await page.getByRole('tab', { name: tab }).click();
 }
 
 async function openRecord(page, name) {
   await page.getByRole('searchbox').fill(name);
   await getButton(page, new RegExp(name)).click();
-}
-
-async function selectOption(page, field, option) {
-  await getButton(page, new RegExp(`^${field}`)).click();
-  await page.getByRole('radio', { name: option }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-async function confirmAction(page, name) {
-  await getButton(page.getByRole('alertdialog'), name).click();
 }
 
 test('a department is renamed after a duplicate name is refused beside the field', async ({
@@ -60,7 +57,7 @@ test('an employee is added with a suggested skill and a typed one', async ({
 
   await getButton(page, 'Add employee').click();
   await getTextbox(page, 'Name').fill(name);
-  await selectOption(page, 'Department', workshop.department.name);
+  await selectFieldOption(page, /^Department/, workshop.department.name);
   await getTextbox(page, 'Skills').fill('button');
   await getButton(page, 'Add Buttonholes').click();
   await getTextbox(page, 'Skills').fill('Kilts');
@@ -89,7 +86,7 @@ test('an employee with an open job cannot change department', async ({
   await openStaffTab(phone, 'Employees');
   await openRecord(page, tailor.name);
 
-  await selectOption(page, 'Department', otherDepartment.name);
+  await selectFieldOption(page, /^Department/, otherDepartment.name);
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('alert')).toContainText(
@@ -218,7 +215,7 @@ test("a team is created, and its members are changed, from its department's empl
   await openStaffTab(phone, 'Teams');
   await getButton(page, 'Add team').click();
   await getTextbox(page, 'Name').fill(name);
-  await selectOption(page, 'Department', workshop.department.name);
+  await selectFieldOption(page, /^Department/, workshop.department.name);
   await getButton(page, /^Members/).click();
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await page.getByRole('checkbox', { name: first.name }).click();
@@ -248,7 +245,7 @@ test('a new supervisor can sign in, and has no Staff & Teams', async ({
   await getButton(page, 'Add user').click();
   await getTextbox(page, 'Name').fill('Leila Haddad');
   await getTextbox(page, 'E-mail').fill(workshop.supervisor.email);
-  await selectOption(page, 'Department', workshop.department.name);
+  await selectFieldOption(page, /^Department/, workshop.department.name);
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText(
     'A user with this e-mail address already exists.',
@@ -275,7 +272,7 @@ test('a supervisor who becomes a manager loses the department', async ({
   await openStaffTab(phone, 'Users');
   await openRecord(page, displayName);
 
-  await selectOption(page, 'Role', /^Manager/);
+  await selectFieldOption(page, /^Role/, /^Manager/);
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, new RegExp(displayName))).toContainText(
@@ -321,7 +318,7 @@ test.describe('with one admin', () => {
     await openStaffTab(phone, 'Users');
     await getButton(page, /Administrator/).click();
 
-    await selectOption(page, 'Role', /^Manager/);
+    await selectFieldOption(page, /^Role/, /^Manager/);
     await getButton(page, 'Save').click();
     await expect(page.getByRole('alert')).toContainText(refusal);
 
