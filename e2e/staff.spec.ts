@@ -1,27 +1,15 @@
 import { WorkerSimulator } from '../dev/worker/WorkerSimulator';
-import { getStaff, listUsers } from '../src/shared/api';
+import { getStaff } from '../src/shared/api';
 import {
   confirmAction,
   expect,
   getButton,
   getTextbox,
-  LOGINS,
-  openMenuItem,
+  openStaffRecord,
+  openStaffTab,
   selectFieldOption,
   test,
 } from './support';
-
-async function openStaffTab(phone, tab) {
-  const { page } = phone;
-  await phone.signIn(LOGINS.admin);
-  await openMenuItem(page, 'Staff & Teams');
-  await page.getByRole('tab', { name: tab }).click();
-}
-
-async function openRecord(page, name) {
-  await page.getByRole('searchbox').fill(name);
-  await getButton(page, new RegExp(name)).click();
-}
 
 test('a department is renamed after a duplicate name is refused beside the field', async ({
   page,
@@ -32,7 +20,7 @@ test('a department is renamed after a duplicate name is refused beside the field
   const { department: otherDepartment } = await createWorkshop();
   const name = `${workshop.department.name} Bridal`;
   await openStaffTab(phone, 'Departments');
-  await openRecord(page, workshop.department.name);
+  await openStaffRecord(page, workshop.department.name);
   await getTextbox(page, 'Name').fill(otherDepartment.name);
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText(
@@ -84,7 +72,7 @@ test('an employee with an open job cannot change department', async ({
   const tailor = await workshop.createEmployee();
   await workshop.createJob(tailor);
   await openStaffTab(phone, 'Employees');
-  await openRecord(page, tailor.name);
+  await openStaffRecord(page, tailor.name);
 
   await selectFieldOption(page, /^Department/, otherDepartment.name);
   await getButton(page, 'Save').click();
@@ -104,7 +92,7 @@ test('deactivating an employee counts their open jobs and leads to reassigning t
   const row = await workshop.createJob(tailor);
   await workshop.createJob(tailor);
   await openStaffTab(phone, 'Employees');
-  await openRecord(page, tailor.name);
+  await openStaffRecord(page, tailor.name);
 
   await getButton(page, 'Deactivate').click();
   await expect(page.getByRole('alertdialog')).toContainText(
@@ -131,7 +119,7 @@ test('the job of a team with no active member can be reassigned apart from the o
   const ownRow = await workshop.createJob(tailor);
   const teamRow = await workshop.createJob(team);
   await openStaffTab(phone, 'Employees');
-  await openRecord(page, tailor.name);
+  await openStaffRecord(page, tailor.name);
   await getButton(page, 'Deactivate').click();
   await confirmAction(page, 'Deactivate');
 
@@ -154,7 +142,7 @@ test('a deactivated employee is reactivated', async ({
 }) => {
   const tailor = await workshop.createEmployee();
   await openStaffTab(phone, 'Employees');
-  await openRecord(page, tailor.name);
+  await openStaffRecord(page, tailor.name);
   await getButton(page, 'Deactivate').click();
   await confirmAction(page, 'Deactivate');
 
@@ -174,7 +162,7 @@ test('revoking a pairing signs the worker app out', async ({
   const tailor = await workshop.createEmployee();
   const worker = await workshop.getWorker(tailor);
   await openStaffTab(phone, 'Employees');
-  await openRecord(page, tailor.name);
+  await openStaffRecord(page, tailor.name);
 
   await getButton(page, 'Revoke pairing').click();
   await confirmAction(page, 'Revoke');
@@ -191,7 +179,7 @@ test('a revoked pairing code no longer pairs', async ({
 }) => {
   const tailor = await workshop.createEmployee();
   await openStaffTab(phone, 'Employees');
-  await openRecord(page, tailor.name);
+  await openStaffRecord(page, tailor.name);
   await getButton(page, 'Pair a phone').click();
   const code = await page.getByText(/^\w{4}-\w{4}-\w{4}$/).innerText();
 
@@ -222,7 +210,7 @@ test("a team is created, and its members are changed, from its department's empl
   await getButton(page, 'Done').click();
   await getButton(page, 'Save').click();
 
-  await openRecord(page, name);
+  await openStaffRecord(page, name);
   await getButton(page, 'Members: 1 member').click();
   await page.getByRole('checkbox', { name: first.name }).click();
   await page.getByRole('checkbox', { name: second.name }).click();
@@ -232,98 +220,4 @@ test("a team is created, and its members are changed, from its department's empl
   await expect(getButton(page, new RegExp(name))).toContainText(
     `${workshop.department.name} · ${second.name}`,
   );
-});
-
-test('a new supervisor can sign in, and has no Staff & Teams', async ({
-  page,
-  phone,
-  workshop,
-  openPhone,
-}) => {
-  const email = `leila-${workshop.suffix.toLowerCase()}@workshop.example`;
-  await openStaffTab(phone, 'Users');
-  await getButton(page, 'Add user').click();
-  await getTextbox(page, 'Name').fill('Leila Haddad');
-  await getTextbox(page, 'E-mail').fill(workshop.supervisor.email);
-  await selectFieldOption(page, /^Department/, workshop.department.name);
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText(
-    'A user with this e-mail address already exists.',
-  );
-  await getTextbox(page, 'E-mail').fill(email);
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Leila Haddad saved')).toBeVisible();
-
-  const otherPhone = await openPhone();
-  await otherPhone.signIn({ email });
-  await getButton(otherPhone.page, 'Menu').click();
-
-  await expect(getButton(otherPhone.page, 'Orders')).toBeVisible();
-  await expect(getButton(otherPhone.page, 'Staff & Teams')).toBeHidden();
-});
-
-test('a supervisor who becomes a manager loses the department', async ({
-  page,
-  phone,
-  workshop,
-  client,
-}) => {
-  const { id, displayName } = workshop.supervisor;
-  await openStaffTab(phone, 'Users');
-  await openRecord(page, displayName);
-
-  await selectFieldOption(page, /^Role/, /^Manager/);
-  await getButton(page, 'Save').click();
-
-  await expect(getButton(page, new RegExp(displayName))).toContainText(
-    'Manager',
-  );
-  expect((await listUsers({ client })).data).toContainEqual(
-    expect.objectContaining({ id, role: 'manager', departmentId: null }),
-  );
-});
-
-for (const [action, confirmation] of [
-  ['Sign out all devices', 'Sign out'],
-  ['Deactivate', 'Deactivate'],
-]) {
-  test(`"${action}" ends the user's session on another phone`, async ({
-    page,
-    phone,
-    workshop,
-    openPhone,
-  }) => {
-    const otherPhone = await openPhone();
-    await otherPhone.signIn(workshop.supervisor);
-    await openStaffTab(phone, 'Users');
-    await openRecord(page, workshop.supervisor.displayName);
-
-    await getButton(page, action).click();
-    await confirmAction(page, confirmation);
-
-    await expect(
-      otherPhone.page.getByRole('heading', { name: 'Dashboard' }),
-    ).toBeHidden();
-  });
-}
-
-test.describe('with one admin', () => {
-  test.use({ database: 'empty' });
-
-  test('the last admin cannot be demoted or deactivated', async ({
-    page,
-    phone,
-  }) => {
-    const refusal = 'The workshop needs at least one active administrator.';
-    await openStaffTab(phone, 'Users');
-    await getButton(page, /Administrator/).click();
-
-    await selectFieldOption(page, /^Role/, /^Manager/);
-    await getButton(page, 'Save').click();
-    await expect(page.getByRole('alert')).toContainText(refusal);
-
-    await getButton(page, 'Deactivate').click();
-    await confirmAction(page, 'Deactivate');
-    await expect(page.getByRole('status')).toContainText(refusal);
-  });
 });

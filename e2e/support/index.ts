@@ -3,5 +3,6 @@ export { createIdempotencyHeaders } from '../../dev/worker/createIdempotencyHead
 export { test } from './fixtures';
 export * from './locators';
 export { LOGINS, type Phone } from './Phone';
+export * from './staffSteps';
 export * from './steps';
 export { getRelativeDate, type Workshop } from './Workshop';
