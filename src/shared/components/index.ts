@@ -1,4 +1,5 @@
 export { default as Column } from './base/Column';
+export { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from './base/fontScale';
 export { default as Grid } from './base/Grid';
 export { default as Icon, type IconName } from './base/Icon';
 export { default as Row } from './base/Row';

@@ -7,8 +7,12 @@ type Instant = string | number | Date;
 const DAYS_PER_WEEK = 7;
 const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
 
+// 08:52 on a 24-hour clock, but 8:52 AM on a 12-hour one.
+const { hour12 } = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+}).resolvedOptions();
 const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: '2-digit',
+  hour: hour12 ? 'numeric' : '2-digit',
   minute: '2-digit',
 });
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });

@@ -14,7 +14,7 @@ export default function ChangeSummary({ change }: Props) {
   const comment = 'comment' in change.patch && change.patch.comment;
   return (
     <Column gap="xs">
-      <Text variant="label">{describeChange(change)}</Text>
+      <Text variant="heading">{describeChange(change)}</Text>
       {comment ? (
         <Text
           selectable

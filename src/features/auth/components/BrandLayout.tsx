@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Card,
@@ -9,11 +9,10 @@ import {
   Screen,
   Text,
 } from '../../../shared/components';
+import { useIsShortWindow } from '../../../shared/hooks';
 import { createStyles } from '../../../shared/theme';
 
 const CARD_OVERLAP = 44;
-/** On shorter windows the header shrinks, so that the card shows without scrolling. */
-const MIN_HEIGHT_FOR_FULL_HEADER = 700;
 
 interface Props {
   footer?: ReactNode;
@@ -25,7 +24,7 @@ export default function BrandLayout({ footer, children }: Props) {
   const styles = useStyles();
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_FULL_HEADER;
+  const isTall = !useIsShortWindow();
   const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => {

@@ -35,7 +35,7 @@ export default function CodeInput({
               index === activeIndex && styles.active,
             ]}
           >
-            <Text variant="headline" isTabular maxFontSizeMultiplier={1.5}>
+            <Text variant="headline" isTabular>
               {value[index]}
             </Text>
           </View>

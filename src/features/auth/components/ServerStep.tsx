@@ -10,14 +10,16 @@ interface Props {
   initialUrl: string;
   allowsHttp: boolean;
   onSelect(serverUrl: string): void;
+  onCancel(): void;
 }
 
 export default function ServerStep({
   initialUrl,
   allowsHttp,
   onSelect,
+  onCancel,
 }: Props) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'common']);
   const [address, setAddress] = useState(initialUrl);
   const request = useStepRequest(() => t('server.errors.notFound'));
 
@@ -52,6 +54,13 @@ export default function ServerStep({
         isLoading={request.isPending}
         onPress={submit}
       />
+      {initialUrl ? (
+        <Button
+          variant="secondary"
+          label={t('common:actions.cancel')}
+          onPress={onCancel}
+        />
+      ) : null}
     </>
   );
 }

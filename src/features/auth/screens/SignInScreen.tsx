@@ -38,6 +38,7 @@ export default function SignInScreen(props: SignInOptions) {
           initialUrl={model.serverUrl}
           allowsHttp={props.config.allowsHttp}
           onSelect={model.selectServer}
+          onCancel={showEmailStep}
         />
       )}
       {model.step === 'email' && (

@@ -9,6 +9,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { useDisclosure } from '../../../shared/hooks';
+import { useIsLargeText } from '../../../shared/hooks';
 import { useTheme } from '../../../shared/theme';
 import type { EmployeeWorkload } from '../services/dashboardSummary';
 import WorkloadRow from './WorkloadRow';
@@ -32,6 +33,7 @@ export default function WorkloadCard({
 }: Props) {
   const { t } = useTranslation(['dashboard', 'common']);
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const expansion = useDisclosure();
   const visibleWorkloads = expansion.isOpen
     ? workloads
@@ -48,7 +50,8 @@ export default function WorkloadCard({
     <SectionCard
       title={t('workload.title')}
       accessory={
-        !notice && (
+        !notice &&
+        !isLargeText && (
           <Row isWrapping style={styles.legend}>
             <LegendItem
               label={t('common:status.in_progress')}

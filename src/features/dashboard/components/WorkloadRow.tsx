@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../../shared/components';
+import { useIsLargeText } from '../../../shared/hooks';
 import { formatNumber } from '../../../shared/i18n';
 import { useTheme } from '../../../shared/theme';
 
@@ -31,6 +32,7 @@ export default memo(function WorkloadRow({
 }: Props) {
   const { t } = useTranslation('dashboard');
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const name = employee.active
     ? employee.name
     : t('workload.deactivatedName', { name: employee.name });
@@ -41,16 +43,23 @@ export default memo(function WorkloadRow({
       style={styles.row}
     >
       <Row gap="md">
-        <Avatar name={employee.name} size={36} />
+        {!isLargeText && <Avatar name={employee.name} size={36} />}
         <Column isFlexible gap="xs">
           <Row justify="space-between">
-            <Text
-              variant="label"
-              tone={employee.active ? 'default' : 'danger'}
-              numberOfLines={2}
-            >
-              {name}
-            </Text>
+            <Row isWrapping style={styles.name}>
+              <Text
+                variant="label"
+                tone={employee.active ? 'default' : 'danger'}
+                numberOfLines={2}
+              >
+                {name}
+              </Text>
+              {paused > 0 && (
+                <Text variant="caption" tone="warning">
+                  {t('workload.pausedCount', { count: paused })}
+                </Text>
+              )}
+            </Row>
             <Text variant="label" isTabular style={styles.count}>
               {formatNumber(inProgress + paused)}
             </Text>
@@ -70,5 +79,6 @@ export default memo(function WorkloadRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 4 },
+  name: { flex: 1, rowGap: 0 },
   count: { flexShrink: 0 },
 });

@@ -21,6 +21,7 @@ import {
   needsReassigning,
   type StaffDirectory,
 } from '../../../shared/domain';
+import { useIsLargeText } from '../../../shared/hooks';
 import { formatDueLabel, formatShortDate } from '../../../shared/i18n';
 import { useSyncState } from '../../../shared/sync';
 import { PriorityLabel, SyncBadge } from '../../../shared/workshop';
@@ -51,6 +52,7 @@ export default memo(function JobCard({
 }: Props) {
   const { t } = useTranslation(['jobs', 'common']);
   const isSynced = useSyncState(row.id) === 'synced';
+  const isLargeText = useIsLargeText();
   const { job, priority, dueDate } = row;
   const status = getProductStatus(row);
   const isLate = isOverdue(row, today);
@@ -66,11 +68,13 @@ export default memo(function JobCard({
       onLongPress={() => onLongPress(row)}
     >
       <Row justify="space-between" isWrapping>
-        <Row>
-          {isSelectable && (
-            <SelectionMark role="checkbox" isSelected={isSelected} />
-          )}
-          <IdTag id={row.id} />
+        <Row isWrapping>
+          <Row>
+            {isSelectable && (
+              <SelectionMark role="checkbox" isSelected={isSelected} />
+            )}
+            <IdTag id={row.id} />
+          </Row>
           {isOpen(row) && <PriorityLabel priority={priority} />}
         </Row>
         <StatusBadge status={status} />
@@ -83,7 +87,7 @@ export default memo(function JobCard({
         </Text>
       </Text>
       <Row justify="space-between" isWrapping>
-        <Row style={styles.assignee}>
+        <Row style={!isLargeText && styles.assignee}>
           <IconLabel
             icon={
               job ? ASSIGNEE_ICONS[job.assigneeType] : 'account-off-outline'

@@ -1,6 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import {
   Banner,
   Column,
@@ -9,6 +8,7 @@ import {
   Row,
   SearchField,
 } from '../../../shared/components';
+import { useIsShortWindow } from '../../../shared/hooks';
 import { AssignSheet } from '../../assignment';
 import JobCard from '../components/JobCard';
 import ProductFilterBar from '../components/ProductFilterBar';
@@ -23,15 +23,11 @@ import {
 } from '../services/listItems';
 import { useJobListViewModel } from '../viewmodels/useJobListViewModel';
 
-/** Below this window height, divided by the font scale, the search controls scroll with the list. */
-const MIN_HEIGHT_FOR_PINNED_SEARCH = 620;
-
 export default function JobListScreen() {
   const { t } = useTranslation('jobs');
   const model = useJobListViewModel();
   const { criteria, selection, assignSheet, today } = model;
-  const { height, fontScale } = useWindowDimensions();
-  const isShortScreen = height / fontScale < MIN_HEIGHT_FOR_PINNED_SEARCH;
+  const isShortWindow = useIsShortWindow();
 
   function renderItem(item: ListItem): ReactElement {
     return isSectionHeader(item) ? (
@@ -58,7 +54,7 @@ export default function JobListScreen() {
         <Column isFlexible>
           <SearchField
             label={t('search')}
-            placeholder={t(isShortScreen ? 'shortSearch' : 'search')}
+            placeholder={t(isShortWindow ? 'shortSearch' : 'search')}
             value={criteria.queryText}
             onChangeText={criteria.setQueryText}
             maxLength={MAXIMUM_QUERY_LENGTH}
@@ -94,10 +90,10 @@ export default function JobListScreen() {
     <ListLayout
       {...header}
       isFetching={model.isSyncing}
-      toolbar={!isShortScreen && searchControls}
+      toolbar={!isShortWindow && searchControls}
       listHeader={
         <>
-          {isShortScreen && searchControls}
+          {isShortWindow && searchControls}
           <ProductFilterBar
             filters={criteria.filters}
             rows={model.knownRows}

@@ -9,6 +9,7 @@ import {
   statusAppearance,
   Text,
 } from '../../../shared/components';
+import { useIsLargeText } from '../../../shared/hooks';
 import { formatTimestamp } from '../../../shared/i18n';
 import type { InboxItem } from '../services/inbox';
 import SyncErrorDetails from './SyncErrorDetails';
@@ -23,6 +24,7 @@ interface Props {
 
 export default function InboxCard({ item, onPress }: Props) {
   const { t } = useTranslation('notifications');
+  const isLargeText = useIsLargeText();
   const isSyncError = item.type === 'sync_error';
   const isHandled = !isSyncError && item.isHandled;
   const formAppearance = isHandled
@@ -34,7 +36,7 @@ export default function InboxCard({ item, onPress }: Props) {
   return (
     <Card onPress={onPress}>
       <Row align="flex-start" gap="md">
-        <IconDisc {...appearance} />
+        {!isLargeText && <IconDisc {...appearance} />}
         <Column isFlexible gap="sm">
           <Text weight={item.isUnread ? 'bold' : 'regular'}>
             {isSyncError

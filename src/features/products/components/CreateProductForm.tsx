@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Banner,
   Button,
@@ -8,6 +8,7 @@ import {
   FormTextField,
   Row,
 } from '../../../shared/components';
+import { useIsLargeText } from '../../../shared/hooks';
 import { useCreateProductViewModel } from '../viewmodels/useCreateProductViewModel';
 import ProductFields from './ProductFields';
 
@@ -16,6 +17,7 @@ const QUANTITY_WIDTH = 84;
 export default function CreateProductForm() {
   const { t } = useTranslation('products');
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { form, layoutProps, ids, takenId, openProduct } =
     useCreateProductViewModel();
   const [firstId] = ids;
@@ -27,8 +29,8 @@ export default function CreateProductForm() {
       submitLabel={t('form.create', { count: Math.max(ids.length, 1) })}
     >
       <Column gap="sm">
-        <Row align="flex-start">
-          <Column isFlexible>
+        <Row align="flex-start" isWrapping>
+          <Column style={isLargeText ? styles.fullWidth : styles.flexible}>
             <FormTextField
               control={form.control}
               name="id"
@@ -71,3 +73,8 @@ export default function CreateProductForm() {
     </FormLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
+});

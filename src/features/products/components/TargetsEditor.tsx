@@ -22,7 +22,7 @@ export default function TargetsEditor({ form }: Props) {
   if (model.fields.length === 0) {
     return (
       <Button
-        variant="secondary"
+        variant="text"
         icon="tape-measure"
         label={t('targetForm.start')}
         onPress={model.prefillTargets}

@@ -67,13 +67,13 @@ export default function ProductDetailScreen() {
           {row.instructions || t('detail.noInstructions')}
         </Text>
       </SectionCard>
-      {row.targets.length > 0 && <TargetsCard targets={row.targets} />}
-      <OrderCard row={row} onOpenOrder={model.openOrder} />
       <HistoryCard
         entries={model.history}
         notice={model.historyNotice}
         onOpenForm={model.openForm}
       />
+      {row.targets.length > 0 && <TargetsCard targets={row.targets} />}
+      <OrderCard row={row} onOpenOrder={model.openOrder} />
       <RemovalActions row={row} permissions={permissions} />
       <LabelSheet
         target={{ productId }}

@@ -18,7 +18,7 @@ export default function AlterationsCard({ form, previousForm }: FormDetail) {
         </Text>
       )}
       {form.alterations.map((alteration, index) => (
-        <Row key={index}>
+        <Row key={index} isWrapping>
           <IconLabel icon="content-cut" label={alteration} />
           {previousForm && !previousForm.alterations.includes(alteration) && (
             <Badge tone="inProgress" label={t('alterations.new')} />

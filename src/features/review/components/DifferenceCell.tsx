@@ -26,7 +26,7 @@ export default function DifferenceCell({
       ? t('measurements.missing')
       : formatDifference(difference);
   return (
-    <Row gap="xs">
+    <Row gap="xs" justify="flex-end" isWrapping>
       <Text variant="label" tone={tone} isTabular>
         {text}
       </Text>
@@ -35,6 +35,7 @@ export default function DifferenceCell({
           <Icon
             name={verdict === 'within' ? 'check' : 'alert-circle'}
             size={16}
+            textVariant="label"
             tone={tone}
           />
         </View>

@@ -3,7 +3,6 @@ import {
   Button,
   Grid,
   ScreenLayout,
-  Text,
   TextField,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -12,6 +11,7 @@ import {
   useFormReviewViewModel,
   type FormReviewOptions,
 } from '../viewmodels/useFormReviewViewModel';
+import BatchPosition from './BatchPosition';
 import FormSections from './FormSections';
 import OutcomeBanner from './OutcomeBanner';
 import RejectSheet from './RejectSheet';
@@ -81,19 +81,7 @@ export default function FormReview({ batch, ...options }: Props) {
           : productId
       }
       headerAccessory={
-        batch && (
-          <Text
-            variant="label"
-            tone="onHeader"
-            isTabular
-            maxFontSizeMultiplier={1.3}
-          >
-            {t('batch.position', {
-              position: batch.position,
-              total: batch.total,
-            })}
-          </Text>
-        )
+        batch && <BatchPosition position={batch.position} total={batch.total} />
       }
       actions={
         batch

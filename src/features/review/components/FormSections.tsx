@@ -17,6 +17,8 @@ export default function FormSections({ row, ...detail }: Props) {
   return (
     <>
       <ReworkBanner {...detail} />
+      <MeasurementsCard {...detail} targets={row.targets} />
+      <PhotosCard photoKeys={form.photoKeys} />
       <SectionCard
         title={t('garment', {
           garmentType: row.garmentType,
@@ -30,8 +32,6 @@ export default function FormSections({ row, ...detail }: Props) {
           {t('submitted', { time: formatTimestamp(form.submittedAt) })}
         </Text>
       </SectionCard>
-      <MeasurementsCard {...detail} targets={row.targets} />
-      <PhotosCard photoKeys={form.photoKeys} />
       <AlterationsCard {...detail} />
       {form.notes ? (
         <SectionCard title={t('notes')}>

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { DataTable, Text, type TableColumn } from '../../../shared/components';
 import { formatNumber } from '../../../shared/i18n';
 import type { ComparedMeasurement } from '../services/compareMeasurements';
 import DifferenceCell from './DifferenceCell';
+
+/** In a narrower window the tolerance goes below its target. */
+const MIN_WIDTH_FOR_INLINE_TOLERANCE = 360;
 
 interface Props {
   rows: readonly ComparedMeasurement[];
@@ -20,23 +24,23 @@ function renderCaption(text: string): ReactNode {
 export default function MeasurementTable({ rows }: Props) {
   const { t } = useTranslation('review', { keyPrefix: 'measurements' });
 
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_INLINE_TOLERANCE;
   const nameColumn: TableColumn<ComparedMeasurement> = {
     title: t('name'),
-    flex: 1.15,
+    flex: 1.2,
     renderCell: row => row.name,
   };
   const targetColumn: TableColumn<ComparedMeasurement> = {
     title: t('target'),
-    flex: 0.8,
+    flex: isNarrow ? 0.9 : 1.3,
     isNumeric: true,
     renderCell: ({ target }) =>
       target && (
-        <>
-          <Text variant="bodySmall" tone="secondary" isTabular>
-            {formatNumber(target.value)}
-          </Text>
+        <Text variant="bodySmall" tone="secondary" align="right" isTabular>
+          {formatNumber(target.value)}
+          {isNarrow ? '\n' : ' '}
           {renderCaption(t('tolerance', { tolerance: target.tolerance }))}
-        </>
+        </Text>
       ),
   };
   const valueColumn: TableColumn<ComparedMeasurement> = {
@@ -58,7 +62,7 @@ export default function MeasurementTable({ rows }: Props) {
   };
   const differenceColumn: TableColumn<ComparedMeasurement> = {
     title: t('difference'),
-    flex: 1.2,
+    flex: 1.1,
     isNumeric: true,
     renderCell: row => <DifferenceCell measurement={row} />,
   };

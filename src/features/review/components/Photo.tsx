@@ -41,7 +41,12 @@ export default function Photo({ photoKey, isFullScreen = false }: Props) {
       ) : (
         <>
           <Icon name="image-off-outline" size={24} color={color} />
-          <Text variant="caption" color={color} align="center">
+          <Text
+            variant="caption"
+            color={color}
+            align="center"
+            allowFontScaling={isFullScreen}
+          >
             {t('photos.failed')}
           </Text>
         </>

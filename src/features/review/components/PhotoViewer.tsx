@@ -54,17 +54,20 @@ export default function PhotoViewer({
         onAccessibilityEscape={onClose}
         style={styles.viewer}
       >
-        <ImageViewer
-          imageUrls={images}
-          index={index}
-          onChange={shownIndex => setIndex(shownIndex ?? 0)}
-          renderImage={renderPhoto}
-          renderIndicator={renderNothing}
-          backgroundColor={colors.scannerBackground}
-          saveToLocalByLongPress={false}
-          enableSwipeDown
-          onSwipeDown={onClose}
-        />
+        {/* The library adds unlabelled touch areas. The pager below offers the same actions. */}
+        <View aria-hidden style={styles.viewer}>
+          <ImageViewer
+            imageUrls={images}
+            index={index}
+            onChange={shownIndex => setIndex(shownIndex ?? 0)}
+            renderImage={renderPhoto}
+            renderIndicator={renderNothing}
+            backgroundColor={colors.scannerBackground}
+            saveToLocalByLongPress={false}
+            enableSwipeDown
+            onSwipeDown={onClose}
+          />
+        </View>
         <View
           style={[
             styles.control,

@@ -6,6 +6,8 @@ import {
   Column,
   Footer,
   IconButton,
+  MAX_PINNED_FONT_SCALE,
+  MaxFontScaleContext,
   Row,
   Screen,
   ScreenBanner,
@@ -37,72 +39,75 @@ export default function CameraLayout({ model }: Props) {
   } as const;
 
   return (
-    <Screen style={styles.screen}>
-      {camera.isGranted && (
-        <View style={StyleSheet.absoluteFill}>
-          <ScannerView
-            isActive={model.isCameraActive}
-            isTorchOn={camera.isTorchOn}
-            onCode={model.handleCameraRead}
-            onError={camera.reportFailure}
-          />
-        </View>
-      )}
-      <View style={[styles.header, { marginTop: insets.top }]}>
-        <Row style={styles.titleRow}>
-          <IconButton
-            variant="header"
-            icon="close"
-            label={t('common:actions.close')}
-            onPress={model.closeScreen}
-          />
-          <Column isFlexible>
-            <Text role="heading" variant="title" tone="onHeader">
-              {t('title')}
-            </Text>
-          </Column>
-          <IconButton
-            variant="header"
-            icon={camera.isTorchOn ? 'flashlight-off' : 'flashlight'}
-            label={t(camera.isTorchOn ? 'torchOff' : 'torchOn')}
-            isDisabled={!camera.isGranted}
-            onPress={camera.toggleTorch}
-          />
-        </Row>
-        <ScreenBanner />
-      </View>
-      <Viewfinder>
-        {model.feedback && (
-          <FeedbackNotice
-            feedback={model.feedback}
-            onCreateProduct={model.createProduct}
-          />
+    // Nothing on this screen scrolls away.
+    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+      <Screen style={styles.screen}>
+        {camera.isGranted && (
+          <View style={StyleSheet.absoluteFill}>
+            <ScannerView
+              isActive={model.isCameraActive}
+              isTorchOn={camera.isTorchOn}
+              onCode={model.handleCameraRead}
+              onError={camera.reportFailure}
+            />
+          </View>
         )}
-      </Viewfinder>
-      <Footer hasDivider={false} style={styles.panel}>
-        <ScrollView
-          style={styles.scrollArea}
-          contentContainerStyle={styles.panelContent}
-        >
-          <ModeControl mode={model.mode} onChange={model.changeMode} />
-          {model.isBatchScan && (
-            <BatchTags
-              rows={model.batchRows}
-              onRemove={model.removeRows}
-              action={manualEntryAction}
+        <View style={[styles.header, { marginTop: insets.top }]}>
+          <Row style={styles.titleRow}>
+            <IconButton
+              variant="header"
+              icon="close"
+              label={t('common:actions.close')}
+              onPress={model.closeScreen}
+            />
+            <Column isFlexible>
+              <Text role="heading" variant="title" tone="onHeader">
+                {t('title')}
+              </Text>
+            </Column>
+            <IconButton
+              variant="header"
+              icon={camera.isTorchOn ? 'flashlight-off' : 'flashlight'}
+              label={t(camera.isTorchOn ? 'torchOff' : 'torchOn')}
+              isDisabled={!camera.isGranted}
+              onPress={camera.toggleTorch}
+            />
+          </Row>
+          <ScreenBanner />
+        </View>
+        <Viewfinder>
+          {model.feedback && (
+            <FeedbackNotice
+              feedback={model.feedback}
+              onCreateProduct={model.createProduct}
             />
           )}
-        </ScrollView>
-        {model.isBatchScan ? (
-          <AssignBatchButton
-            rowCount={model.batchRows.length}
-            onPress={model.openAssignSheet}
-          />
-        ) : (
-          <Button variant="secondary" {...manualEntryAction} />
-        )}
-      </Footer>
-    </Screen>
+        </Viewfinder>
+        <Footer hasDivider={false} style={styles.panel}>
+          <ScrollView
+            style={styles.scrollArea}
+            contentContainerStyle={styles.panelContent}
+          >
+            <ModeControl mode={model.mode} onChange={model.changeMode} />
+            {model.isBatchScan && (
+              <BatchTags
+                rows={model.batchRows}
+                onRemove={model.removeRows}
+                action={manualEntryAction}
+              />
+            )}
+          </ScrollView>
+          {model.isBatchScan ? (
+            <AssignBatchButton
+              rowCount={model.batchRows.length}
+              onPress={model.openAssignSheet}
+            />
+          ) : (
+            <Button variant="secondary" {...manualEntryAction} />
+          )}
+        </Footer>
+      </Screen>
+    </MaxFontScaleContext>
   );
 }
 

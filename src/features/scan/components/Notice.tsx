@@ -8,6 +8,7 @@ import {
   type ButtonAction,
   type IconName,
 } from '../../../shared/components';
+import { useIsLargeText } from '../../../shared/hooks';
 import { createStyles, type BadgeTone } from '../../../shared/theme';
 
 export interface NoticeAppearance {
@@ -23,10 +24,11 @@ interface Props extends NoticeAppearance {
 
 export default function Notice({ icon, tone, title, message, action }: Props) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <View accessible role="status" aria-live="polite" style={styles.content}>
-        <IconDisc icon={icon} tone={tone} />
+        {!isLargeText && <IconDisc icon={icon} tone={tone} />}
         <Column isFlexible>
           <Text variant="heading">{title}</Text>
           <Text variant="bodySmall" tone="secondary" numberOfLines={6}>

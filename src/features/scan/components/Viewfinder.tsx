@@ -26,7 +26,6 @@ export default function Viewfinder({ children }: Props) {
         variant="heading"
         color={colors.onScanner}
         align="center"
-        maxFontSizeMultiplier={1.4}
         style={Boolean(children) && styles.hidden}
       >
         {t('hint')}

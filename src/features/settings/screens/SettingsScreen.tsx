@@ -8,12 +8,12 @@ import {
 } from '../../../shared/components';
 import { ChangeCard } from '../../../shared/workshop';
 import AccountCard from '../components/AccountCard';
+import QueueCard from '../components/QueueCard';
 import { useSettingsViewModel } from '../viewmodels/useSettingsViewModel';
 
 export default function SettingsScreen() {
   const { t } = useTranslation('settings');
   const model = useSettingsViewModel();
-  const count = model.changes.length;
 
   const listHeader = (
     <Column gap="md">
@@ -22,29 +22,7 @@ export default function SettingsScreen() {
         departmentName={model.departmentName}
         serverUrl={model.serverUrl}
       />
-      <ListRow
-        isCard
-        hasChevron={false}
-        leading={<IconDisc icon="broom" tone="unassigned" />}
-        title={t('clearCache.action')}
-        subtitle={t('clearCache.hint')}
-        onPress={model.clearCache}
-      />
-      {count > 0 && (
-        <ListRow
-          isCard
-          leading={<IconDisc icon="cloud-upload-outline" tone="pendingSync" />}
-          title={t('queue.title')}
-          subtitle={t('queue.count', { count })}
-          trailing={
-            <Button
-              variant="text"
-              label={t('queue.retryAll')}
-              onPress={model.retryAll}
-            />
-          }
-        />
-      )}
+      <QueueCard count={model.changes.length} onRetryAll={model.retryAll} />
     </Column>
   );
 
@@ -55,12 +33,16 @@ export default function SettingsScreen() {
       items={model.changes}
       getKey={change => change.id}
       renderItem={change => <ChangeCard change={change} />}
-      empty={{
-        icon: 'cloud-check-outline',
-        tone: 'approved',
-        title: t('queue.empty'),
-        message: t('queue.emptyMessage'),
-      }}
+      listFooter={
+        <ListRow
+          isCard
+          hasChevron={false}
+          leading={<IconDisc icon="broom" tone="unassigned" />}
+          title={t('clearCache.action')}
+          subtitle={t('clearCache.hint')}
+          onPress={model.clearCache}
+        />
+      }
       footer={
         <Button
           variant="dangerSecondary"

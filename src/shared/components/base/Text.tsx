@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import {
   fontWeights,
@@ -6,6 +7,15 @@ import {
   type TextTone,
   type TextVariant,
 } from '../../theme';
+import { MaxFontScaleContext } from './fontScale';
+
+// Large styles grow less, as the system's own do. At 200% a single word would not fit on a line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  headline: 1.5,
+  title: 1.6,
+  subtitle: 1.8,
+};
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -28,9 +38,13 @@ export default function Text({
   ...textProps
 }: Props) {
   const { colors, typography } = useTheme();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_FONT_SCALES[variant] ?? Infinity,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         styles.text,
@@ -46,6 +60,6 @@ export default function Text({
 
 const styles = StyleSheet.create({
   // Long text in a row wraps instead of pushing its siblings off the screen.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -3,7 +3,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useSinglePress } from '../../hooks';
+import { useIsLargeText, useSinglePress } from '../../hooks';
 import {
   createStyles,
   MIN_TOUCH_SIZE,
@@ -59,6 +59,7 @@ export default function Button({
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const singlePress = useSinglePress(onPress);
   const { background, foreground } = buttonColors[variant];
   const isText = variant === 'text';
@@ -81,7 +82,7 @@ export default function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {!isLoading && icon && (
+      {!isLoading && !isLargeText && icon && (
         <Icon name={icon} size={isCompact ? 18 : 22} color={color} />
       )}
       <Text

@@ -35,18 +35,22 @@ export default function Chip({
       style={styles.target}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
-        {leadingIcon && <Icon name={leadingIcon} size={16} tone={tone} />}
+        {leadingIcon && (
+          <Icon name={leadingIcon} size={16} tone={tone} textVariant="label" />
+        )}
         <Text variant="label" weight="medium" tone={tone} numberOfLines={1}>
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
+        {trailingIcon && (
+          <Icon name={trailingIcon} size={16} tone={tone} textVariant="label" />
+        )}
       </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  target: { maxWidth: 280 },
+  target: { maxWidth: 280, paddingVertical: 6 },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

@@ -75,6 +75,8 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     gap: spacing.sm,
     padding: spacing.xl,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   actions: { marginTop: spacing.md },

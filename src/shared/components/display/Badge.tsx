@@ -14,12 +14,14 @@ export default function Badge({ label, tone, icon }: Props) {
   const { foreground, background } = useTheme().colors.badges[tone];
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && (
+        <Icon name={icon} size={14} color={foreground} textVariant="caption" />
+      )}
       <Text
         variant="caption"
         weight="medium"
         color={foreground}
-        numberOfLines={1}
+        numberOfLines={2}
       >
         {label}
       </Text>

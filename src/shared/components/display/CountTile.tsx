@@ -8,6 +8,8 @@ import Card from './Card';
 import IconDisc from './IconDisc';
 
 const MAX_LARGE_COUNT = 99;
+/** Beyond this, one word is wider than a tile on a small phone. */
+const MAX_LABEL_FONT_SCALE = 1.7;
 
 interface Props {
   label: string;
@@ -41,7 +43,12 @@ export default function CountTile({
           {formatNumber(count)}
         </Text>
       </Row>
-      <Text variant="caption" weight="medium" tone="secondary">
+      <Text
+        variant="caption"
+        weight="medium"
+        tone="secondary"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Card>

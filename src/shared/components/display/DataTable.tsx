@@ -1,14 +1,12 @@
-import { useState, type ReactNode } from 'react';
-import {
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { createStyles } from '../../theme';
+import Row from '../base/Row';
 import Text from '../base/Text';
 
 const MIN_COLUMN_WIDTH = 56;
+/** The page margins and the card's padding, on both sides. */
+const HORIZONTAL_INSET = 48;
 
 export interface TableColumn<Item> {
   title: string;
@@ -35,6 +33,19 @@ function getCellStyle<Item>({
   return { flex, alignItems: isNumeric ? 'flex-end' : 'flex-start' };
 }
 
+function renderTitle<Item>(column: TableColumn<Item>): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      weight="medium"
+      tone="secondary"
+      align={column.isNumeric ? 'right' : 'left'}
+    >
+      {column.title}
+    </Text>
+  );
+}
+
 function renderCellContent<Item>(
   column: TableColumn<Item>,
   item: Item,
@@ -54,7 +65,7 @@ function renderCellContent<Item>(
   );
 }
 
-/** Belongs inside a card. It scrolls sideways when its columns do not fit. */
+/** Belongs inside a card. When the columns do not fit, each row lists its cells one below another. */
 export default function DataTable<Item>({
   label,
   columns,
@@ -62,21 +73,38 @@ export default function DataTable<Item>({
   isRowFlagged,
 }: Props<Item>) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const { width, fontScale } = useWindowDimensions();
   const totalFlex = columns.reduce((sum, { flex = 1 }) => sum + flex, 0);
-  const width = Math.max(
-    viewportWidth,
-    totalFlex * MIN_COLUMN_WIDTH * fontScale,
-  );
+  const isStacked =
+    fontScale > 1 &&
+    totalFlex * MIN_COLUMN_WIDTH * fontScale > width - HORIZONTAL_INSET;
+
+  function renderCells(item: Item): ReactNode {
+    return columns.map(column => (
+      <View key={column.title} role="cell" style={getCellStyle(column)}>
+        {renderCellContent(column, item)}
+      </View>
+    ));
+  }
+
+  // The first column names the row, so it needs no title.
+  function renderStackedCells(item: Item): ReactNode {
+    return columns.map((column, index) => (
+      <Row key={column.title} role="cell" justify="space-between" isWrapping>
+        {index > 0 && renderTitle(column)}
+        <View style={styles.stackedValue}>
+          {renderCellContent(
+            { ...column, isBold: column.isBold || index === 0 },
+            item,
+          )}
+        </View>
+      </Row>
+    ));
+  }
 
   return (
-    <ScrollView
-      horizontal
-      style={styles.viewport}
-      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
-    >
-      <View role="table" aria-label={label} style={{ width }}>
+    <View role="table" aria-label={label} style={styles.table}>
+      {!isStacked && (
         <View role="row" style={styles.row}>
           {columns.map(column => (
             <View
@@ -84,42 +112,33 @@ export default function DataTable<Item>({
               role="columnheader"
               style={getCellStyle(column)}
             >
-              <Text
-                variant="caption"
-                weight="medium"
-                tone="muted"
-                align={column.isNumeric ? 'right' : 'left'}
-              >
-                {column.title}
-              </Text>
+              {renderTitle(column)}
             </View>
           ))}
         </View>
-        {rows.map((item, index) => (
-          <View
-            key={index}
-            role="row"
-            accessible
-            style={[
-              styles.row,
-              styles.bodyRow,
-              isRowFlagged?.(item) && styles.flaggedRow,
-            ]}
-          >
-            {columns.map(column => (
-              <View key={column.title} role="cell" style={getCellStyle(column)}>
-                {renderCellContent(column, item)}
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-    </ScrollView>
+      )}
+      {rows.map((item, index) => (
+        <View
+          key={index}
+          role="row"
+          accessible
+          style={[
+            styles.row,
+            styles.bodyRow,
+            (index > 0 || !isStacked) && styles.dividedRow,
+            isStacked && styles.stackedRow,
+            isRowFlagged?.(item) && styles.flaggedRow,
+          ]}
+        >
+          {isStacked ? renderStackedCells(item) : renderCells(item)}
+        </View>
+      ))}
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  viewport: { flexGrow: 0, marginHorizontal: -spacing.sm },
+  table: { marginHorizontal: -spacing.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -129,9 +148,10 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
   },
   bodyRow: {
     paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
   },
+  dividedRow: { borderTopWidth: 1, borderTopColor: colors.divider },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
+  stackedValue: { maxWidth: '100%' },
   flaggedRow: {
     borderRadius: radius.tag,
     borderTopColor: colors.badges.overdue.background,

@@ -20,9 +20,19 @@ export default function IconLabel({
   numberOfLines,
 }: Props) {
   return (
-    <Row style={styles.row}>
-      <Icon name={icon} size={variant === 'caption' ? 14 : 16} tone={tone} />
-      <Text variant={variant} tone={tone} numberOfLines={numberOfLines}>
+    <Row align="flex-start" style={styles.row}>
+      <Icon
+        name={icon}
+        size={variant === 'caption' ? 14 : 16}
+        tone={tone}
+        textVariant={variant}
+      />
+      <Text
+        variant={variant}
+        weight={variant === 'caption' ? 'medium' : undefined}
+        tone={tone}
+        numberOfLines={numberOfLines}
+      >
         {label}
       </Text>
     </Row>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsLargeText } from '../../hooks';
 import Column from '../base/Column';
 import Row from '../base/Row';
 import Text from '../base/Text';
@@ -8,6 +9,7 @@ export interface RowContentProps {
   subtitle?: string;
   /** Shown after the title, such as a badge. */
   titleAccessory?: ReactNode;
+  /** Decorative: large text takes its space. */
   leading?: ReactNode;
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -22,22 +24,27 @@ export default function RowContent({
   trailing,
   isDestructive,
 }: RowContentProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {leading}
+      {!isLargeText && leading}
       <Column isFlexible>
         <Row gap="xs" isWrapping>
           <Text
             weight="medium"
             tone={isDestructive ? 'danger' : 'default'}
-            numberOfLines={3}
+            numberOfLines={isLargeText ? 6 : 3}
           >
             {title}
           </Text>
           {titleAccessory}
         </Row>
         {subtitle ? (
-          <Text variant="bodySmall" tone="muted" numberOfLines={4}>
+          <Text
+            variant="bodySmall"
+            tone="muted"
+            numberOfLines={isLargeText ? 8 : 4}
+          >
             {subtitle}
           </Text>
         ) : null}

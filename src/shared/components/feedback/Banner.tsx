@@ -33,7 +33,12 @@ export default function Banner({
         aria-live="polite"
         style={styles.content}
       >
-        <Icon name={icon ?? appearance.icon} color={foreground} />
+        <Icon
+          name={icon ?? appearance.icon}
+          size={18}
+          color={foreground}
+          textVariant="bodySmall"
+        />
         <Text variant="bodySmall" color={foreground}>
           {title ? (
             <Text variant="label" color={foreground}>

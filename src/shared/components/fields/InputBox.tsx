@@ -1,6 +1,7 @@
 import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, useTheme } from '../../theme';
+import { MAX_FONT_SCALE } from '../base/fontScale';
 import { IsInSheetContext } from '../sheet/SheetContext';
 import SheetTextInput from './SheetTextInput';
 
@@ -41,7 +42,7 @@ export default function InputBox({
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '../../theme';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 import { useToast } from '../toast/ToastContext';
 
 interface Props {
@@ -35,7 +36,9 @@ export default function Footer({ hasDivider = true, style, children }: Props) {
         style,
       ]}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        {children}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks';
 import { createStyles, useTheme } from '../../theme';
 import Column from '../base/Column';
 import Icon, { type IconName } from '../base/Icon';
@@ -12,8 +13,8 @@ import IconButton from '../controls/IconButton';
 import GradientBackground from './GradientBackground';
 import HeaderCard from './HeaderCard';
 
-// The header is pinned, so unlimited scaling would leave no room for the content.
-const MAX_FONT_SCALE = 1.3;
+// The title shares its line with up to three buttons.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 export interface HeaderAction {
   icon: IconName;
@@ -53,6 +54,7 @@ export default function GradientHeader({
   const { colors, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const backAction: HeaderAction = {
     icon: 'arrow-left',
     label: t('actions.back'),
@@ -71,12 +73,16 @@ export default function GradientHeader({
           <Row>
             <Text
               role="heading"
-              variant={leadingAction === null ? 'headline' : 'title'}
+              variant={
+                leadingAction === null && !isLargeText ? 'headline' : 'title'
+              }
               tone="onHeader"
               numberOfLines={1}
+              // Long IDs differ in their last characters.
+              ellipsizeMode="middle"
               adjustsFontSizeToFit
               minimumFontScale={0.8}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             >
               {title}
             </Text>
@@ -96,7 +102,7 @@ export default function GradientHeader({
                 variant="caption"
                 tone="onHeaderMuted"
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               >
                 {subtitle}
               </Text>

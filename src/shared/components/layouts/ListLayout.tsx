@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks';
 import { createStyles, useTheme } from '../../theme';
 import Column from '../base/Column';
 import Banner from '../feedback/Banner';
@@ -22,7 +23,8 @@ interface Props<Item> extends Omit<ScreenLayoutProps, 'isScrollable'> {
   renderItem(item: Item): ReactElement;
   /** Scrolls with the list. */
   listHeader?: ReactNode;
-  empty: EmptyStateProps;
+  listFooter?: ReactNode;
+  empty?: EmptyStateProps;
   onEndReached?(): void;
   isLoadingMore?: boolean;
   /** The list scrolls to the top when this changes, such as on a new filter. */
@@ -38,6 +40,7 @@ export default function ListLayout<Item>({
   getItemType,
   renderItem,
   listHeader,
+  listFooter,
   empty,
   onEndReached,
   isLoadingMore,
@@ -52,17 +55,25 @@ export default function ListLayout<Item>({
   const styles = useStyles();
   const { colors } = useTheme();
   const scrollProps = useScrollProps(Boolean(layoutProps.footer), onRefresh);
+  const isShortWindow = useIsShortWindow();
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  function renderPlaceholder(): ReactElement {
+  function renderPlaceholder(): ReactElement | null {
     if (isLoading) {
       return <Skeleton />;
     }
-    return error ? <ErrorState {...error} /> : <EmptyState {...empty} />;
+    const state = error ? (
+      <ErrorState {...error} />
+    ) : (
+      empty && <EmptyState {...empty} />
+    );
+    return state ? (
+      <View style={!isShortWindow && styles.state}>{state}</View>
+    ) : null;
   }
 
   function renderListEnd(): ReactElement | null {
@@ -86,7 +97,11 @@ export default function ListLayout<Item>({
   }
 
   return (
-    <ScreenLayout {...layoutProps} isScrollable={false}>
+    <ScreenLayout
+      {...layoutProps}
+      isFetching={layoutProps.isFetching && !(isLoading && items.length === 0)}
+      isScrollable={false}
+    >
       <FlashList
         ref={listRef}
         {...scrollProps}
@@ -104,7 +119,12 @@ export default function ListLayout<Item>({
           ) : null
         }
         ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={renderListEnd()}
+        ListFooterComponent={
+          <>
+            {renderListEnd()}
+            {listFooter}
+          </>
+        }
         maintainVisibleContentPosition={scrollAnchoring}
         keyboardDismissMode="on-drag"
         onEndReached={onEndReached}
@@ -116,4 +136,6 @@ export default function ListLayout<Item>({
 
 const useStyles = createStyles(({ spacing }) => ({
   cell: { paddingBottom: spacing.md },
+  // The list cannot centre its placeholder, so this moves it towards the middle.
+  state: { paddingTop: 3 * spacing.xxxl },
 }));

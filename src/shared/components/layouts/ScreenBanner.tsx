@@ -1,6 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 
 /** The element that every screen shows below its header, or null. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -8,9 +9,19 @@ export const ScreenBannerContext = createContext<ReactNode>(null);
 export default function ScreenBanner() {
   const styles = useStyles();
   const banner = useContext(ScreenBannerContext);
-  return banner ? <View style={styles.slot}>{banner}</View> : null;
+  return banner ? (
+    <View style={styles.slot}>
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        {banner}
+      </MaxFontScaleContext>
+    </View>
+  ) : null;
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  slot: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  slot: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 }));

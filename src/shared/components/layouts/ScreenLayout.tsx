@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks';
 import { createStyles } from '../../theme';
 import ErrorState, { type ErrorStateProps } from '../feedback/ErrorState';
 import Skeleton from '../feedback/Skeleton';
@@ -9,9 +10,6 @@ import HeaderCard from './HeaderCard';
 import Screen from './Screen';
 import ScreenBanner from './ScreenBanner';
 import { useScrollProps } from './useScrollProps';
-
-/** Below this window height, divided by the font scale, the header card scrolls with the body. */
-const MIN_HEIGHT_FOR_PINNED_CARD = 620;
 
 export interface ScreenLayoutProps extends HeaderProps {
   /** Pinned below the header. */
@@ -41,20 +39,20 @@ export default function ScreenLayout({
   ...headerProps
 }: ScreenLayoutProps) {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const scrollProps = useScrollProps(Boolean(footer), onRefresh);
   const placeholder = isLoading ? (
     <Skeleton />
   ) : (
     error && <ErrorState {...error} />
   );
-  const isCardPinned =
-    !isScrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNED_CARD;
+  const isCardPinned = !isScrollable || !isShortWindow;
 
   return (
     <Screen>
       <GradientHeader
         {...headerProps}
+        isFetching={headerProps.isFetching && !isLoading}
         headerCard={isCardPinned && headerCard}
       />
       <ScreenBanner />

@@ -18,6 +18,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, MOTION_DURATION_MS } from '../../theme';
 import Column from '../base/Column';
+import { MAX_PINNED_FONT_SCALE } from '../base/fontScale';
 import Row from '../base/Row';
 import Text from '../base/Text';
 import IconButton from '../controls/IconButton';
@@ -80,7 +81,7 @@ export default function SheetFrame({
   const topInset = insets.top + TOP_MARGIN;
   const preferredHeight =
     contentHeight === undefined
-      ? MAX_LIST_HEIGHT
+      ? MAX_LIST_HEIGHT * Math.max(1, window.fontScale)
       : HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight;
   const height = Math.ceil(Math.min(preferredHeight, window.height - topInset));
   const snapPoints = useMemo(() => [height], [height]);
@@ -143,7 +144,7 @@ export default function SheetFrame({
                       role="heading"
                       variant="title"
                       numberOfLines={2}
-                      maxFontSizeMultiplier={1.4}
+                      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                     >
                       {title}
                     </Text>
@@ -152,7 +153,7 @@ export default function SheetFrame({
                         variant="bodySmall"
                         tone="muted"
                         numberOfLines={2}
-                        maxFontSizeMultiplier={1.4}
+                        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                       >
                         {subtitle}
                       </Text>

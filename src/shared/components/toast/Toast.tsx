@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -13,6 +14,7 @@ import {
 } from '../../theme';
 import Icon from '../base/Icon';
 import Text from '../base/Text';
+import Touchable from '../base/Touchable';
 import InlineAction from '../feedback/InlineAction';
 import { messageAppearance } from '../feedback/messageAppearance';
 import type { ToastOptions } from './ToastContext';
@@ -30,11 +32,13 @@ export default function Toast({
   message,
   tone = 'success',
   action,
+  placement,
   durationMs = action || tone === 'error'
     ? LONG_DURATION_MS
     : SHORT_DURATION_MS,
   onHide,
 }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const appearance = messageAppearance[tone];
@@ -79,11 +83,21 @@ export default function Toast({
           color={colors.toastAction}
         />
       )}
+      {/* An incoming alert covers content that the user did not ask to leave. */}
+      {action && placement === 'top' && (
+        <Touchable
+          aria-label={t('actions.dismiss')}
+          onPress={() => onHide(id)}
+          style={styles.dismissButton}
+        >
+          <Icon name="close" color={colors.onToast} />
+        </Touchable>
+      )}
     </Animated.View>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radius }) => ({
+const useStyles = createStyles(({ isDark, colors, spacing, radius }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,8 +106,15 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     marginVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.outline,
     backgroundColor: colors.toast,
     boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+  dismissButton: {
+    alignItems: 'center',
+    marginLeft: -spacing.md,
+    marginRight: -spacing.lg,
   },
   passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: 14 },

@@ -7,12 +7,16 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../device/DeviceContext';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 import Toast from './Toast';
 import {
   ToastContext,
   type ToastController,
   type ToastOptions,
 } from './ToastContext';
+
+/** A toast at the top stays below the header's buttons. */
+const TITLE_ROW_HEIGHT = 56;
 
 const hapticFeedback = {
   success: 'success',
@@ -82,10 +86,14 @@ export default function ToastProvider({ children }: Props) {
               key={toast.id}
               style={[
                 styles.slot,
-                toast.placement === 'top' ? { top: insets.top } : { bottom },
+                toast.placement === 'top'
+                  ? { top: insets.top + TITLE_ROW_HEIGHT }
+                  : { bottom },
               ]}
             >
-              <Toast {...toast} onHide={hideToast} />
+              <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+                <Toast {...toast} onHide={hideToast} />
+              </MaxFontScaleContext>
             </View>
           ))}
         </View>

@@ -6,6 +6,7 @@ export default {
     clearSearch: 'Clear search',
     close: 'Close',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     done: 'Done',
     edit: 'Edit',
     retry: 'Retry',

@@ -22,6 +22,7 @@ export default {
     showAll: 'All {{count}}',
     showFewer: 'Show fewer',
     summary: '{{name}}: {{inProgress}} in progress, {{paused}} paused',
+    pausedCount: '{{count}} paused',
     deactivatedName: '{{name}} (deactivated)',
     noEmployees: 'No employees yet. Add your staff to start assigning jobs.',
     askAdmin: 'No employees yet. Ask an administrator to add staff.',

@@ -15,8 +15,8 @@ export default {
   },
   syncError: {
     title: 'Your change was not applied',
-    tried: 'You tried',
-    serverState: 'Someone else acted first. The server had',
+    tried: 'You tried to',
+    serverState: 'Someone else acted first and left it as',
     alert: 'Your change to {{productId}} was not applied',
     view: 'View',
   },

@@ -30,7 +30,7 @@ export default {
     target: 'Target',
     value: 'Value',
     difference: 'Off by',
-    tolerance: '± {{tolerance}}',
+    tolerance: '±\u00a0{{tolerance}}',
     previous: 'was {{value}}',
     missing: 'Missing',
     within: 'within tolerance',

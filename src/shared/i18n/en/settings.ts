@@ -10,7 +10,6 @@ export default {
     count_one: '{{count}} change waiting',
     count_other: '{{count}} changes waiting',
     empty: 'Everything is synced',
-    emptyMessage: 'No changes are waiting in the sync queue.',
     retryAll: 'Retry all',
   },
   clearCache: {

@@ -1,7 +1,7 @@
 export default {
   offline: {
     title: 'Offline.',
-    message: 'Showing what is saved on this phone.',
+    message: 'Showing saved records.',
     pending_one: '{{count}} change will sync later.',
     pending_other: '{{count}} changes will sync later.',
   },
