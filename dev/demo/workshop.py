@@ -23,11 +23,13 @@ from seamline.models import metadata
 from seamline.notifications.models import Notification
 from seamline.orders.models import Order
 from seamline.products.models import Product
+from seamline.worker_api.models import WorkerSession
 
 RANDOM_SEED = 7
 FIRST_ORDER_NUMBER = 2401
 FIRST_PRODUCT_NUMBER = 1001
 NOTIFICATION_PERIOD = timedelta(days=2)
+PAIRING_PERIOD = timedelta(days=365)
 
 
 class WorkshopBuilder:
@@ -45,6 +47,10 @@ class WorkshopBuilder:
         self.records: list[Base] = [self.admin, self.manager, staff.build_inactive_manager()]
         for department_staff in self.staff_by_department.values():
             self.records += staff.list_staff_records(department_staff)
+            self.records += [
+                WorkerSession(employee_id=tailor.id, expires_at=self.now + PAIRING_PERIOD)
+                for tailor in department_staff.tailors
+            ]
 
     def add_order(self, index: int, plan: OrderPlan) -> None:
         order = Order(
