@@ -15,6 +15,8 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
+from seamline.pool import FifoPool
+
 POOL_SIZE = 10
 # Below the app's 15 s timeout. An overloaded server would otherwise spend its time on requests
 # that their clients have abandoned and sent again.
@@ -62,6 +64,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
         connect_args=CONNECT_ARGUMENTS,
+        poolclass=FifoPool,
         pool_size=POOL_SIZE,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         max_overflow=0,
