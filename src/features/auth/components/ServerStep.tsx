@@ -1,38 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, TextField } from '../../../shared/components';
-import { checkServer } from '../services/checkServer';
-import { parseServerAddress } from '../services/signInInput';
-import { useStepRequest } from '../viewmodels/useStepRequest';
+import {
+  useServerStep,
+  type ServerStepOptions,
+} from '../viewmodels/useServerStep';
 import StepHeading from './StepHeading';
 
-interface Props {
-  initialUrl: string;
-  allowsHttp: boolean;
-  onSelect(serverUrl: string): void;
+interface Props extends ServerStepOptions {
   onCancel(): void;
 }
 
-export default function ServerStep({
-  initialUrl,
-  allowsHttp,
-  onSelect,
-  onCancel,
-}: Props) {
+export default function ServerStep({ onCancel, ...options }: Props) {
   const { t } = useTranslation(['auth', 'common']);
-  const [address, setAddress] = useState(initialUrl);
-  const request = useStepRequest(() => t('server.errors.notFound'));
-
-  const submit = () =>
-    request.run(async () => {
-      const result = parseServerAddress(address, allowsHttp);
-      if ('problem' in result) {
-        request.setError(t(`server.errors.${result.problem}`));
-        return;
-      }
-      await checkServer(result.serverUrl);
-      onSelect(result.serverUrl);
-    });
+  const model = useServerStep(options);
 
   return (
     <>
@@ -40,10 +20,10 @@ export default function ServerStep({
       <TextField
         label={t('server.label')}
         placeholder={t('server.placeholder')}
-        value={address}
-        onChangeText={setAddress}
-        onSubmitEditing={submit}
-        error={request.error}
+        value={model.address}
+        onChangeText={model.setAddress}
+        onSubmitEditing={model.submit}
+        error={model.error}
         inputMode="url"
         enterKeyHint="next"
         autoCapitalize="none"
@@ -51,10 +31,10 @@ export default function ServerStep({
       />
       <Button
         label={t('server.submit')}
-        isLoading={request.isPending}
-        onPress={submit}
+        isLoading={model.isPending}
+        onPress={model.submit}
       />
-      {initialUrl ? (
+      {options.initialUrl ? (
         <Button
           variant="secondary"
           label={t('common:actions.cancel')}
