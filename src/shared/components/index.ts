@@ -13,7 +13,6 @@ export { default as IconButton } from './controls/IconButton';
 export { default as SegmentedControl } from './controls/SegmentedControl';
 export { default as SelectableRow } from './controls/SelectableRow';
 export { default as SelectionMark } from './controls/SelectionMark';
-export { default as SwitchRow } from './controls/SwitchRow';
 export { useConfirm } from './dialog/ConfirmContext';
 export { useConfirmDiscard } from './dialog/useConfirmDiscard';
 export { useLeaveGuard } from './dialog/useLeaveGuard';
@@ -30,12 +29,9 @@ export { default as LabeledValue } from './display/LabeledValue';
 export { default as LegendItem } from './display/LegendItem';
 export { default as ListRow } from './display/ListRow';
 export { default as Logo } from './display/Logo';
-export {
-  default as ProgressBar,
-  type ProgressSegment,
-} from './display/ProgressBar';
+export { default as ProgressBar } from './display/ProgressBar';
 export { default as SectionCard } from './display/SectionCard';
-export { statusAppearance, type BadgeStatus } from './display/statusAppearance';
+export { statusAppearance } from './display/statusAppearance';
 export { default as StatusBadge } from './display/StatusBadge';
 export { default as Banner } from './feedback/Banner';
 export {
@@ -58,10 +54,7 @@ export { default as TextField } from './fields/TextField';
 export { default as Footer } from './layouts/Footer';
 export { default as FormLayout } from './layouts/FormLayout';
 export { default as GradientBackground } from './layouts/GradientBackground';
-export {
-  default as GradientHeader,
-  type HeaderAction,
-} from './layouts/GradientHeader';
+export type { HeaderAction } from './layouts/GradientHeader';
 export { default as ListLayout } from './layouts/ListLayout';
 export { default as Screen } from './layouts/Screen';
 export {

@@ -34,7 +34,7 @@ export type RouteParameters = {
   OrderDetail: { orderId: string };
   OrderForm: { orderId?: string } | undefined;
   Reports: undefined;
-  Staff: { tab?: 'employees' | 'teams' | 'departments' | 'users' } | undefined;
+  Staff: undefined;
   DepartmentForm: { departmentId?: string } | undefined;
   EmployeeForm: { employeeId?: string } | undefined;
   TeamForm: { teamId?: string } | undefined;

@@ -1,6 +1,6 @@
 export type { BadgeTone, ColorName, Colors } from './colors';
 export { createStyles } from './createStyles';
-export { darkTheme, lightTheme, useTheme, type Theme } from './theme';
+export { darkTheme, useTheme, type Theme } from './theme';
 export {
   fontWeights,
   MIN_TOUCH_SIZE,

@@ -10,13 +10,11 @@ import { getOrderOptionsQuery } from '../services/formQueries';
 import { NEW_ORDER_ID } from '../services/productSchema';
 import type { ProductForm } from './useProductForm';
 
-const SEARCH_DELAY_MS = 250;
-
 export function useOrderField({ control, getValues, setValue }: ProductForm) {
   const getErrorMessage = useErrorMessage();
   const sheet = useDisclosure();
   const [query, setQuery] = useState('');
-  const debouncedQuery = useDebouncedValue(query.trim(), SEARCH_DELAY_MS);
+  const debouncedQuery = useDebouncedValue(query.trim());
   const search = useQuery({
     ...getOrderOptionsQuery(useApi(), debouncedQuery),
     enabled: sheet.isOpen,

@@ -1,9 +1,6 @@
 import { useMemo, useState } from 'react';
 import { filterOptions } from '../../../shared/components';
-import {
-  useAppNavigation,
-  useRouteParameters,
-} from '../../../shared/navigation';
+import { useAppNavigation } from '../../../shared/navigation';
 import { useCurrentUser } from '../../../shared/session';
 import { useStaff, useWorkingSetStatus } from '../../../shared/sync';
 import { useErrorState } from '../../../shared/workshop';
@@ -20,8 +17,7 @@ import { useUsers } from './useUsers';
 export function useStaffViewModel() {
   const navigation = useAppNavigation();
   const getErrorState = useErrorState();
-  const initialTab = useRouteParameters<'Staff'>()?.tab;
-  const [tab, setTab] = useState<StaffTab>(initialTab ?? 'employees');
+  const [tab, setTab] = useState<StaffTab>('employees');
   const [query, setQuery] = useState('');
   const currentUserId = useCurrentUser().id;
   const staff = useStaff();

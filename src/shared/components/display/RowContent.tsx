@@ -15,7 +15,7 @@ export interface RowContentProps {
   isDestructive?: boolean;
 }
 
-/** The cells that list rows, selectable rows and switch rows share. */
+/** The cells that list rows and selectable rows share. */
 export default function RowContent({
   title,
   subtitle,
