@@ -1,11 +1,7 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProductRow } from '../../../shared/api';
-import type {
-  EmptyStateProps,
-  ErrorStateProps,
-  HeaderAction,
-} from '../../../shared/components';
+import type { EmptyStateProps, HeaderAction } from '../../../shared/components';
 import { isManagerOrAdmin } from '../../../shared/domain';
 import { useDisclosure } from '../../../shared/hooks';
 import {
@@ -14,7 +10,7 @@ import {
 } from '../../../shared/navigation';
 import { useCurrentUser } from '../../../shared/session';
 import { useWorkingSetStatus } from '../../../shared/sync';
-import { useErrorMessage } from '../../../shared/workshop';
+import { useErrorState } from '../../../shared/workshop';
 import { hasFilters } from '../services/filterChoices';
 import { buildListItems } from '../services/listItems';
 import { useSearchCriteria } from './useSearchCriteria';
@@ -25,7 +21,7 @@ export function useJobListViewModel() {
   const { t } = useTranslation('jobs');
   const navigation = useAppNavigation();
   const user = useCurrentUser();
-  const getErrorMessage = useErrorMessage();
+  const getErrorState = useErrorState();
   const sync = useWorkingSetStatus();
   const criteria = useSearchCriteria();
   const { filters, query } = criteria;
@@ -124,21 +120,6 @@ export function useJobListViewModel() {
     return { icon: 'hanger', title: t('empty.noJobs'), action: scanAction };
   }
 
-  function getError(): ErrorStateProps | null {
-    if (sync.loadError) {
-      return {
-        message: getErrorMessage(sync.loadError),
-        onRetry: sync.refresh,
-      };
-    }
-    return (
-      history.error && {
-        message: getErrorMessage(history.error),
-        onRetry: () => history.retry(),
-      }
-    );
-  }
-
   const isLoading = sync.isLoaded ? history.isFetching : !sync.loadError;
 
   return {
@@ -160,7 +141,9 @@ export function useJobListViewModel() {
     isSyncing: sync.isSyncing,
     isHistoryOffline: sync.isLoaded && history.isOffline,
     emptyState: getEmptyState(),
-    error: getError(),
+    error:
+      getErrorState(sync.loadError, sync.refresh) ??
+      getErrorState(history.error, () => history.retry()),
     refresh: sync.refresh,
     loadMore: () => canLoadMore && void loadMore(),
     pressRow: selection.isSelecting ? selection.toggle : openProduct,

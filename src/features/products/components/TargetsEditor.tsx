@@ -5,11 +5,10 @@ import {
   SegmentedControl,
   Text,
 } from '../../../shared/components';
+import { UNITS } from '../services/targetDrafts';
 import type { ProductForm } from '../viewmodels/useProductForm';
 import { useTargetsEditor } from '../viewmodels/useTargetsEditor';
 import TargetRow from './TargetRow';
-
-const UNITS = ['cm', 'in'] as const;
 
 interface Props {
   form: ProductForm;

@@ -17,7 +17,7 @@ import {
   MAXIMUM_QUANTITY,
   parseQuantity,
 } from './productIds';
-import type { TargetDraft } from './targetDrafts';
+import { UNITS, type TargetDraft } from './targetDrafts';
 
 /** The `orderId` of an order that is created together with the product. */
 export const NEW_ORDER_ID = 'new';
@@ -60,7 +60,7 @@ const targetSchema = z.object({
   name: createShortTextSchema().overwrite(collapseWhitespace),
   value: z.string().trim(),
   tolerance: z.string().trim(),
-  unit: z.enum(['cm', 'in']),
+  unit: z.enum(UNITS),
 });
 
 export const productSchema = z

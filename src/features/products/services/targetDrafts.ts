@@ -9,6 +9,7 @@ export interface TargetDraft {
   unit: Unit;
 }
 
+export const UNITS = ['cm', 'in'] as const satisfies readonly Unit[];
 export const MAXIMUM_TARGET_COUNT = 100;
 
 export function createEmptyDraft(unit: Unit = 'cm'): TargetDraft {
