@@ -1,8 +1,17 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Uuid
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    Uuid,
+    func,
+    literal_column,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, TSTZRANGE
 from sqlalchemy.orm import Mapped, mapped_column
 
 from seamline.clock import get_current_time
@@ -57,6 +66,16 @@ Index(
     "uq_jobs_open_product", Job.product_id, unique=True, postgresql_where=Job.approved_at.is_(None)
 )
 Index("ix_jobs_approved_at", Job.approved_at)
+
+# Unbounded until approval. LEAST keeps the range valid even if a clock was set back.
+OPEN_PERIOD = func.tstzrange(
+    func.least(Job.assigned_at, Job.approved_at),
+    Job.approved_at,
+    literal_column("'[]'"),
+    type_=TSTZRANGE,
+)
+Index("ix_jobs_open_period", OPEN_PERIOD, postgresql_using="gist")
+
 # With `ix_reviews_rejected`, this counts a year's rejection reasons from the indexes alone.
 Index(
     "ix_jobs_reworked",

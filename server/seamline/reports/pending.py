@@ -6,7 +6,7 @@ from sqlalchemy import func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from seamline.clock import get_workshop_date
-from seamline.jobs.models import Job, StatusEvent
+from seamline.jobs.models import OPEN_PERIOD, Job, StatusEvent
 from seamline.orders.models import Order
 from seamline.products.models import Product
 from seamline.reports.periods import get_day_end
@@ -50,7 +50,7 @@ async def build_pending_report(
         .where(
             await build_job_condition(session, user, query),
             Job.assigned_at < cutoff,
-            or_(Job.approved_at.is_(None), Job.approved_at >= cutoff),
+            OPEN_PERIOD.contains(cutoff),
             or_(Product.cancelled_at.is_(None), Product.cancelled_at >= cutoff),
         )
         .order_by(Product.due_date, Product.id)

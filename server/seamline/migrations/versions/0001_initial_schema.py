@@ -307,6 +307,12 @@ def upgrade() -> None:
     )
     op.create_index("ix_jobs_approved_at", "jobs", ["approved_at"])
     op.create_index(
+        "ix_jobs_open_period",
+        "jobs",
+        [sa.literal_column("tstzrange(least(assigned_at, approved_at), approved_at, '[]')")],
+        postgresql_using="gist",
+    )
+    op.create_index(
         "ix_jobs_reworked",
         "jobs",
         ["approved_at"],
