@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PauseReason, ProductRow } from '../../../shared/api';
 import { useToast } from '../../../shared/components';
 import { getProductStatus, type JobAction } from '../../../shared/domain';
-import { useDisclosure } from '../../../shared/hooks';
-import { useIsSettled } from '../../../shared/hooks/useIsSettled';
+import { useDisclosure, useIsSettled } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useFailedChange, useJobActions } from '../../../shared/sync';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../shared/api';
-import { useIsSettled } from '../../../shared/hooks/useIsSettled';
+import { useIsSettled } from '../../../shared/hooks';
 import {
   getFormQuery,
   hasFailed,
