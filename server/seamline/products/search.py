@@ -112,7 +112,7 @@ async def _build_match_condition(
         # Separate branches let each match use its own index and stop at the limit. OR would not.
         matching_orders = select(Order.id).where(build_order_search_condition(search.query))
         branches = [
-            candidates.where(build_search_condition(Product.id, search.query)),
+            candidates.where(build_search_condition(Product.id, search.id_query)),
             candidates.where(Product.order_id.in_(matching_orders)),
         ]
     # The planner assumes evenly spread matches. It would read the whole history in sort order to

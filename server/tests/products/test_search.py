@@ -185,3 +185,17 @@ def test_malformed_cursor_is_refused(manager_client, status, cursor):
     response = manager_client.get("/products", params={"status": status, "cursor": cursor})
 
     assert_error(response, 422, "invalid_input", "cursor")
+
+
+def test_search_pages_through_matches_that_its_sample_misses(factory, manager_client, monkeypatch):
+    monkeypatch.setattr("seamline.products.search.SAMPLE_SIZE", 1)
+    order = factory.create_order(customer_ref="Late Hotel")
+    factory.create_product(id="FIRST", due_date=date(2040, 1, 1))
+    factory.create_product(id="LATE-2", due_date=date(2040, 1, 4))
+    factory.create_product(id="LATE-1", due_date=date(2040, 1, 2), order_id=order.id)
+    factory.create_product(id="COAT", due_date=date(2040, 1, 3), order_id=order.id)
+
+    first_page = read_json(manager_client.get("/products?query=late&limit=2"))
+
+    assert [row["id"] for row in first_page["rows"]] == ["LATE-1", "COAT"]
+    assert search_ids(manager_client, query="late", cursor=first_page["nextCursor"]) == ["LATE-2"]
