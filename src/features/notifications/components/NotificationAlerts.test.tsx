@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { FakeServer } from '../../../../dev/fakeServer';
 import { buildJob, buildRow } from '../../../../dev/testing/factories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 let server;
@@ -33,6 +34,22 @@ test('a finished job is announced', async () => {
 
 test('a form that was reviewed before its notification arrived is not announced', async () => {
   const message = await emitNotificationFor('approved');
+
+  expect(screen.queryByText(message)).toBeNull();
+});
+
+test('an alert can be dismissed', async () => {
+  const message = await emitNotificationFor('completed');
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText(message)).toBeNull();
+});
+
+test('opening the inbox hides the alert', async () => {
+  const message = await emitNotificationFor('completed');
+
+  await pressButton(/^Notifications/);
 
   expect(screen.queryByText(message)).toBeNull();
 });

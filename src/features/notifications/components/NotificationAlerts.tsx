@@ -1,20 +1,18 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useSyncErrors, useWorkspace } from '../../../shared/sync';
 import { isHandled } from '../services/inbox';
 import { markRead } from '../services/markRead';
-
-const ALERT_OPTIONS = { placement: 'top', durationMs: 8_000 } as const;
+import { useShowAlert } from '../viewmodels/useShowAlert';
 
 /** Announces finished jobs and new sync errors above any screen. */
 export default function NotificationAlerts() {
   const { t } = useTranslation('notifications');
   const workspace = useWorkspace();
   const navigation = useAppNavigation();
-  const toast = useToast();
+  const showAlert = useShowAlert();
   const [latestSyncError] = useSyncErrors();
   const announcedSyncErrorId = useRef(latestSyncError?.id);
 
@@ -26,8 +24,7 @@ export default function NotificationAlerts() {
         if (isHandled(notification, workspace.queue.getShownRow(productId))) {
           return;
         }
-        toast.show({
-          ...ALERT_OPTIONS,
+        showAlert({
           tone: 'info',
           message: t('completed.alert', { employeeName, productId }),
           action: {
@@ -42,7 +39,7 @@ export default function NotificationAlerts() {
           },
         });
       }),
-    [workspace, navigation, toast, t],
+    [workspace, navigation, showAlert, t],
   );
 
   useEffect(() => {
@@ -51,8 +48,7 @@ export default function NotificationAlerts() {
       latestSyncError.id !== announcedSyncErrorId.current
     ) {
       announcedSyncErrorId.current = latestSyncError.id;
-      toast.show({
-        ...ALERT_OPTIONS,
+      showAlert({
         tone: 'error',
         message: t('syncError.alert', { productId: latestSyncError.productId }),
         action: {
@@ -61,7 +57,7 @@ export default function NotificationAlerts() {
         },
       });
     }
-  }, [latestSyncError, navigation, toast, t]);
+  }, [latestSyncError, navigation, showAlert, t]);
 
   return null;
 }

@@ -32,7 +32,7 @@ export default function MeasurementTable({ rows }: Props) {
   };
   const targetColumn: TableColumn<ComparedMeasurement> = {
     title: t('target'),
-    flex: isNarrow ? 0.9 : 1.3,
+    flex: isNarrow ? 1.15 : 1.3,
     isNumeric: true,
     renderCell: ({ target }) =>
       target && (
