@@ -1,3 +1,4 @@
+import deburr from 'lodash/deburr';
 import { normalizeDigits } from './digits';
 
 const NON_ASCII_RUNS = /[\u0080-\uffff]+/g;
@@ -10,7 +11,8 @@ export function normalizeSearchText(text: string): string {
   // `normalize` is slow on Hermes, so ASCII text bypasses it.
   return text
     .replace(NON_ASCII_RUNS, run =>
-      normalizeDigits(run)
+      // `deburr` covers the letters that do not decompose, such as ł and ø.
+      deburr(normalizeDigits(run))
         .normalize('NFD')
         .replace(ACCENTS, '')
         .replace(APOSTROPHES, "'"),

@@ -1,10 +1,11 @@
-import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import type { AssigneeType } from '../../../shared/api';
 import {
   EMPTY_WORKLOAD,
+  createTextMatcher,
   listActiveMembers,
+  normalizeSearchText,
   type Assignee,
   type StaffDirectory,
   type Workload,
@@ -24,14 +25,10 @@ export interface CandidateFilters {
   query: string;
 }
 
-function normalizeText(text: string): string {
-  return deburr(text).trim().toLowerCase();
-}
-
 function listDistinctSkills(owners: readonly { skills: string[] }[]): string[] {
   return uniqBy(
     owners.flatMap(owner => owner.skills),
-    normalizeText,
+    normalizeSearchText,
   );
 }
 
@@ -60,7 +57,7 @@ export function listCandidates(
   return sortBy(
     candidates,
     candidate => candidate.workload.total,
-    candidate => normalizeText(candidate.name),
+    candidate => normalizeSearchText(candidate.name),
   );
 }
 
@@ -71,8 +68,9 @@ export function listSkills(
 ): string[] {
   return sortBy(
     listDistinctSkills(candidates),
-    skill => !normalizeText(skill).includes(normalizeText(garmentType)),
-    normalizeText,
+    skill =>
+      !normalizeSearchText(skill).includes(normalizeSearchText(garmentType)),
+    normalizeSearchText,
   );
 }
 
@@ -81,11 +79,11 @@ export function filterCandidates(
   candidates: readonly Candidate[],
   { skill, query }: CandidateFilters,
 ): Candidate[] {
-  const normalizedQuery = normalizeText(query);
+  const matchesQuery = createTextMatcher(query);
   return candidates.filter(
     ({ name, skills }) =>
-      normalizeText(name).includes(normalizedQuery) &&
+      matchesQuery(normalizeSearchText(name)) &&
       (skill === null ||
-        skills.map(normalizeText).includes(normalizeText(skill))),
+        skills.map(normalizeSearchText).includes(normalizeSearchText(skill))),
   );
 }
