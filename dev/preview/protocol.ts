@@ -30,6 +30,7 @@ export interface PhoneControls {
   readCacheManifest(): Promise<string | null>;
   isScanning(): boolean;
   scanCode(code: string, frameCount?: number): void;
+  emitCameraError(): void;
   emitJobCompleted(overrides: Partial<Notification>): void;
 }
 

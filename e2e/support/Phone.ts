@@ -120,28 +120,6 @@ export class Phone {
     };
   }
 
-  /** Saves `pathPrefix`-light.png and `pathPrefix`-dark.png. */
-  async captureScreenshots(pathPrefix: string): Promise<void> {
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.waitForStableImage();
-      await this.page.screenshot({ path: `${pathPrefix}-${colorScheme}.png` });
-    }
-    await this.page.emulateMedia({ colorScheme: 'light' });
-  }
-
-  /** Gives up on an endless animation, such as a spinner, after `maxFrameCount` captures. */
-  private async waitForStableImage(maxFrameCount = 10): Promise<void> {
-    let previousImage = await this.page.screenshot();
-    for (let frame = 0; frame < maxFrameCount; frame += 1) {
-      const image = await this.page.screenshot();
-      if (image.equals(previousImage)) {
-        return;
-      }
-      previousImage = image;
-    }
-  }
-
   /** Tests share the seed data's logins, and would exceed the hourly limit on codes. */
   private async resetCodeLimit(email: string): Promise<void> {
     const isShared = Object.values(LOGINS).some(login => login.email === email);

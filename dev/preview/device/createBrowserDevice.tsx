@@ -103,6 +103,7 @@ export function createBrowserDevice(): {
       readCacheManifest: () => readCacheManifest(keyValueStorage),
       isScanning: camera.isScanning.get,
       scanCode: (code, frameCount) => camera.scanCode(code, frameCount),
+      emitCameraError: () => camera.emitError(),
       emitJobCompleted: overrides => push.emitJobCompleted(overrides),
     },
   };

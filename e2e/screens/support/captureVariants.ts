@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+import type { Phone } from '../../support';
+
+const LARGE_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+/** Shows the content that a phone would have to scroll to. */
+const UNSCROLLED_PAGE = { width: 320, height: 1600 };
+
+/** The default comes last, so that the test continues with it. */
+const VARIANTS = [
+  { viewport: LARGE_PHONE, colorScheme: 'dark', textSizePercent: '100' },
+  { viewport: SMALL_PHONE, colorScheme: 'dark', textSizePercent: '100' },
+  { viewport: SMALL_PHONE, colorScheme: 'light', textSizePercent: '100' },
+  { viewport: SMALL_PHONE, colorScheme: 'light', textSizePercent: '200' },
+  { viewport: UNSCROLLED_PAGE, colorScheme: 'light', textSizePercent: '200' },
+  { viewport: LARGE_PHONE, colorScheme: 'light', textSizePercent: '200' },
+  { viewport: LARGE_PHONE, colorScheme: 'light', textSizePercent: '100' },
+] as const;
+
+/** Resolves once no element has moved for several frames. */
+export function waitForStableLayout(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    // A sheet starts to move a few frames after its window has changed.
+    const stableFrameCount = document.querySelector('[role=dialog]') ? 12 : 3;
+    let previousLayout = '';
+    for (let frameCount = 0; frameCount < stableFrameCount;) {
+      await new Promise(requestAnimationFrame);
+      // The bounds of a spinner change with every frame.
+      const layout = [...document.querySelectorAll('[dir], [role=dialog]')]
+        .map(element => element.getBoundingClientRect())
+        .map(({ x, y, height }) => [x, y, height])
+        .join();
+      frameCount = layout === previousLayout ? frameCount + 1 : 0;
+      previousLayout = layout;
+    }
+  });
+}
+
+/** Saves one file for each variant, such as `pathPrefix`.390x844-dark-100.png. */
+export async function captureVariants(
+  phone: Phone,
+  pathPrefix: string,
+): Promise<void> {
+  const { page } = phone;
+  // react-native-web misses a change of colour scheme that arrives during a render.
+  await waitForStableLayout(page);
+  for (const { viewport, colorScheme, textSizePercent } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableLayout(page);
+    await page.setViewportSize(viewport);
+    await waitForStableLayout(page);
+    // After a resize, an open sheet keeps its old position until the text size changes.
+    await phone.updateSettings({ textSizePercent: '130' });
+    await waitForStableLayout(page);
+    await phone.updateSettings({ textSizePercent });
+    await waitForStableLayout(page);
+    await page.screenshot({
+      path: `${pathPrefix}.${viewport.width}x${viewport.height}-${colorScheme}-${textSizePercent}.png`,
+    });
+  }
+}

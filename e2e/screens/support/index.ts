@@ -1,0 +1,4 @@
+export { expect, getButton, LOGINS, openMenuItem } from '../../support';
+export * from './actions';
+export { test } from './fixtures';
+export * from './longText';
