@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 import type { Phone } from '../../support';
 
 const LARGE_PHONE = { width: 390, height: 844 };
@@ -36,6 +36,18 @@ export function waitForStableLayout(page: Page): Promise<void> {
   });
 }
 
+async function resizeWindow(
+  page: Page,
+  { width, height }: ViewportSize,
+): Promise<void> {
+  // An open sheet takes its position from the previous window size, so it needs further resizes.
+  const isSheetOpen = (await page.getByRole('dialog').count()) > 0;
+  for (const extraHeight of isSheetOpen ? [2, 1, 0] : [0]) {
+    await page.setViewportSize({ width, height: height + extraHeight });
+    await waitForStableLayout(page);
+  }
+}
+
 /** Saves one file for each variant, such as `pathPrefix`.390x844-dark-100.png. */
 export async function captureVariants(
   phone: Phone,
@@ -47,13 +59,8 @@ export async function captureVariants(
   for (const { viewport, colorScheme, textSizePercent } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await waitForStableLayout(page);
-    await page.setViewportSize(viewport);
-    await waitForStableLayout(page);
-    // After a resize, an open sheet keeps its old position until the text size changes.
-    await phone.updateSettings({ textSizePercent: '130' });
-    await waitForStableLayout(page);
     await phone.updateSettings({ textSizePercent });
-    await waitForStableLayout(page);
+    await resizeWindow(page, viewport);
     await page.screenshot({
       path: `${pathPrefix}.${viewport.width}x${viewport.height}-${colorScheme}-${textSizePercent}.png`,
     });
