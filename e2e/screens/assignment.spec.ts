@@ -3,6 +3,7 @@ import {
   LOGINS,
   LONG_NAME,
   openProduct,
+  openSheet,
   pressButton,
   selectTab,
   signInAndSync,
@@ -22,7 +23,7 @@ test.describe('demo workshop', () => {
     await pressButton(page, 'Assign');
     await page.getByRole('radio', { name: /open/ }).first().click();
     await checkScreen('employees');
-    await pressButton(page, /^Priority/);
+    await openSheet(page, /^Priority/);
     await checkScreen('priority-sheet');
     await page.getByRole('radio', { name: 'High', exact: true }).click();
     await selectTab(page, 'Teams');

@@ -4,6 +4,7 @@ import {
   holdRequests,
   LOGINS,
   LONG_NAME,
+  openSheet,
   pressButton,
   signInAndSync,
   test,
@@ -21,10 +22,10 @@ test.describe('demo workshop', () => {
   }) => {
     await signInAndSync(phone, LOGINS.admin);
     await checkScreen('full');
-    await pressButton(page, 'Menu');
+    await openSheet(page, 'Menu');
     await checkScreen('menu');
     await closeSheet(page);
-    await pressButton(page, 'Employee');
+    await openSheet(page, 'Employee');
     await checkScreen('employee-filter');
     await closeSheet(page);
     await phone.goOffline();

@@ -4,6 +4,7 @@ import {
   holdRequests,
   LOGINS,
   openMenuItem,
+  openSheet,
   pressButton,
   signInAndSync,
   test,
@@ -35,7 +36,7 @@ test.describe('demo workshop', () => {
     await pressButton(page, /Harbour Hotel/);
     await waitForText(page, 'View garments');
     await checkScreen('detail');
-    await pressButton(page, 'Cancel order');
+    await openSheet(page, 'Cancel order');
     await checkScreen('cancel-sheet');
     await closeSheet(page);
     await pressButton(page, 'Edit order');

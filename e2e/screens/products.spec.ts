@@ -7,6 +7,7 @@ import {
   LOGINS,
   LONG_COMMENT,
   openProduct,
+  openSheet,
   pressButton,
   signInAndSync,
   test,
@@ -45,7 +46,7 @@ test.describe('demo workshop', () => {
       'cancel-sheet': 'Cancel product',
     };
     for (const [stateName, buttonName] of Object.entries(buttonNamesBySheet)) {
-      await pressButton(page, buttonName);
+      await openSheet(page, buttonName);
       await checkScreen(stateName);
       await closeSheet(page);
     }

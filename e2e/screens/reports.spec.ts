@@ -4,6 +4,7 @@ import {
   holdRequests,
   LOGINS,
   openMenuItem,
+  openSheet,
   pressButton,
   selectTab,
   signInAndSync,
@@ -33,7 +34,7 @@ test.describe('demo workshop', () => {
       await checkScreen(reportName.toLowerCase());
     }
 
-    await pressButton(page, /^Dates/);
+    await openSheet(page, /^Dates/);
     await checkScreen('dates-sheet');
     await page.getByRole('radio', { name: /Custom dates/ }).click();
     await checkScreen('custom-dates');

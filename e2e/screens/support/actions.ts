@@ -39,6 +39,11 @@ export async function waitForSkeleton(page: Page): Promise<void> {
   ).toBeVisible();
 }
 
+export async function openSheet(page: Page, buttonName: Name): Promise<void> {
+  await pressButton(page, buttonName);
+  await expect(page.getByRole('dialog').last()).toBeVisible();
+}
+
 export async function closeSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

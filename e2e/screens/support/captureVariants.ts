@@ -1,5 +1,7 @@
-import type { Page, ViewportSize } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 import type { Phone } from '../../support';
+
+type ColorScheme = 'light' | 'dark';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -36,6 +38,28 @@ export function waitForStableLayout(page: Page): Promise<void> {
   });
 }
 
+/** react-native-web misses a change that arrives during a render, so this retries until the colours differ. */
+async function switchColorScheme(
+  page: Page,
+  previousScheme: ColorScheme,
+  nextScheme: ColorScheme,
+): Promise<void> {
+  async function readTextColors(colorScheme: ColorScheme): Promise<string[]> {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableLayout(page);
+    return page
+      .locator('[dir]')
+      .evaluateAll(elements =>
+        [...new Set(elements.map(text => getComputedStyle(text).color))].sort(),
+      );
+  }
+
+  await expect(async () => {
+    const previousColors = await readTextColors(previousScheme);
+    expect(await readTextColors(nextScheme)).not.toEqual(previousColors);
+  }).toPass();
+}
+
 async function resizeWindow(
   page: Page,
   { width, height }: ViewportSize,
@@ -54,11 +78,12 @@ export async function captureVariants(
   pathPrefix: string,
 ): Promise<void> {
   const { page } = phone;
-  // react-native-web misses a change of colour scheme that arrives during a render.
-  await waitForStableLayout(page);
+  let currentScheme: ColorScheme = 'light';
   for (const { viewport, colorScheme, textSizePercent } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await waitForStableLayout(page);
+    if (colorScheme !== currentScheme) {
+      await switchColorScheme(page, currentScheme, colorScheme);
+      currentScheme = colorScheme;
+    }
     await phone.updateSettings({ textSizePercent });
     await resizeWindow(page, viewport);
     await page.screenshot({

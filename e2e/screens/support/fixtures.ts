@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { PROJECT_DIRECTORY } from '../../../dev/stack/paths';
 import { expect, test as base } from '../../support';
-import { captureVariants } from './captureVariants';
+import { captureVariants, waitForStableLayout } from './captureVariants';
 import { findViolations } from './findViolations';
 
 const SCREENSHOT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
@@ -20,6 +20,7 @@ export const test = base.extend<ScreenOptions & ScreenFixtures>({
 
   checkScreen: ({ phone, capturesScreenshots }, provide, testInfo) =>
     provide(async stateName => {
+      await waitForStableLayout(phone.page);
       await expect.soft
         .poll(() => phone.page.evaluate(findViolations), {
           message: `accessibility of state ${stateName}`,

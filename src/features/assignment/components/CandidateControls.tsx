@@ -3,7 +3,6 @@ import {
   Button,
   Chip,
   ChipRow,
-  Column,
   Row,
   SearchField,
   SegmentedControl,
@@ -48,12 +47,10 @@ export default function CandidateControls({ picker }: Props) {
         </ChipRow>
       )}
       {picker.mode === 'distribute' && picker.visibleCandidates.length > 0 && (
-        <Row gap="md">
-          <Column isFlexible>
-            <Text variant="bodySmall" tone="muted">
-              {t('distributeHint')}
-            </Text>
-          </Column>
+        <Row justify="space-between" isWrapping>
+          <Text variant="bodySmall" tone="muted">
+            {t('distributeHint')}
+          </Text>
           <Button
             variant="text"
             label={t(

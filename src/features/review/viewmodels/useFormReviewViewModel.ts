@@ -45,9 +45,13 @@ export function useFormReviewViewModel({
     isLoading: !content && !failure,
     isFetching: formQuery.isFetching,
     error: failure && {
-      message: hasErrorCode(failure, 'unreachable')
-        ? t('notCached')
-        : getErrorMessage(failure),
+      ...(hasErrorCode(failure, 'unreachable')
+        ? {
+            icon: 'cloud-off-outline' as const,
+            title: t('notCached.title'),
+            message: t('notCached.message'),
+          }
+        : { message: getErrorMessage(failure) }),
       onRetry: () => Promise.all([formQuery.refetch(), detailQuery.refetch()]),
     },
     decision: useDecision(row, options),

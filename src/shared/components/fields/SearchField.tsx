@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { MAX_PINNED_FONT_SCALE } from '../base/fontScale';
 import Icon from '../base/Icon';
 import IconButton from '../controls/IconButton';
 import InputBox, { type InputBoxProps } from './InputBox';
@@ -19,6 +20,7 @@ export default function SearchField(props: Props) {
       returnKeyType="search"
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       {...props}
       leading={<Icon name="magnify" tone="muted" />}
       trailing={

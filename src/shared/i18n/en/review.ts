@@ -4,8 +4,11 @@ export default {
   garment: '{{garmentType}} · Order {{orderNumber}}',
   submitted: 'Submitted: {{time}}',
   noInstructions: 'No instructions for this garment.',
-  notCached:
-    'This form is not on this phone yet. It opens once you are connected.',
+  notCached: {
+    title: 'Not available offline',
+    message:
+      'This form is not on this phone yet. It opens once you are connected.',
+  },
   approve: 'Approve',
   reject: 'Reject',
   approved: '{{productId}} approved',
