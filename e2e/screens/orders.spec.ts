@@ -4,6 +4,7 @@ import {
   holdRequests,
   LOGINS,
   openMenuItem,
+  openProduct,
   openSheet,
   pressButton,
   signInAndSync,
@@ -66,4 +67,22 @@ test('the order screens without data and with long text are accessible', async (
   await pressButton(page, /Philharmonic/);
   await waitForText(page, 'View garments');
   await checkScreen('detail-long-text');
+});
+
+test('an order that is loading or failed to load is accessible', async ({
+  page,
+  phone,
+  workshop,
+  checkScreen,
+}) => {
+  const { id } = await workshop.createProduct();
+  await signInAndSync(phone, workshop.supervisor);
+  await openProduct(phone, id);
+  const failLoading = await holdRequests(page, '/orders');
+  await pressButton(page, /^Order /);
+  await waitForSkeleton(page);
+  await checkScreen('detail-loading');
+  failLoading();
+  await waitForText(page, 'Retry');
+  await checkScreen('detail-error');
 });

@@ -1,3 +1,4 @@
+import { deleteProduct } from '../../src/shared/api';
 import {
   closeProduct,
   closeSheet,
@@ -11,6 +12,7 @@ import {
   pressButton,
   signInAndSync,
   test,
+  waitForSkeleton,
   waitForText,
 } from './support';
 
@@ -50,6 +52,26 @@ test.describe('demo workshop', () => {
       await checkScreen(stateName);
       await closeSheet(page);
     }
+  });
+
+  test('Product Detail of a garment that the phone does not hold is accessible', async ({
+    page,
+    phone,
+    checkScreen,
+  }) => {
+    await signInAndSync(phone, LOGINS.manager);
+    await pressButton(page, 'Jobs');
+    await page.getByRole('searchbox').fill('DR-1161');
+    const failLoading = await holdRequests(page, '/product?');
+    await pressButton(page, /DR-1161/);
+    await waitForSkeleton(page);
+    await checkScreen('loading');
+    failLoading();
+    await waitForText(page, 'Retry');
+    await checkScreen('error');
+    await phone.goOffline();
+    await waitForText(page, 'Not available offline');
+    await checkScreen('not-available-offline');
   });
 
   test('the product form is accessible', async ({
@@ -112,4 +134,22 @@ test('Product Detail without its history and with long text is accessible', asyn
   await pressButton(page, 'Pause');
   await waitForText(page, 'Pending sync');
   await checkScreen('offline');
+});
+
+test('the deletion of a product is accessible', async ({
+  page,
+  phone,
+  workshop,
+  client,
+  checkScreen,
+}) => {
+  const { id, version } = await workshop.createProduct();
+  await signInAndSync(phone, await workshop.createUser('manager'));
+  await openProduct(phone, id);
+  await pressButton(page, 'Delete product');
+  await checkScreen('delete-confirmation');
+  await pressButton(page, 'Cancel');
+  await deleteProduct({ client, query: { id, baseVersion: version } });
+  await waitForText(page, 'Product not found');
+  await checkScreen('not-found');
 });

@@ -44,6 +44,9 @@ test('Settings with queued and failed changes is accessible', async ({
   await phone.goOnline();
   await waitForText(page, '2 changes could not be sent');
   await checkScreen('failed-changes');
+  await pressButton(page, 'Discard');
+  await checkScreen('discard-confirmation');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Sign out');
   await checkScreen('sign-out-confirmation');
   await pressButton(page, 'Cancel');

@@ -40,6 +40,30 @@ test.describe('demo workshop', () => {
       await pressButton(page, 'Back');
     }
   });
+
+  test('the staff confirmations are accessible', async ({
+    page,
+    phone,
+    checkScreen,
+  }) => {
+    async function checkConfirmation(buttonName: RegExp, stateName: string) {
+      await pressButton(page, buttonName);
+      await expect(page.getByRole('alertdialog')).toBeVisible();
+      await checkScreen(stateName);
+      await pressButton(page, 'Cancel');
+    }
+
+    await signInAndSync(phone, LOGINS.admin);
+    await openMenuItem(page, 'Staff & Teams');
+    await pressButton(page, /Amina Diallo/);
+    await checkConfirmation(/^Revoke pairing/, 'revoke-pairing-confirmation');
+    await checkConfirmation(/^Deactivate/, 'deactivate-employee-confirmation');
+    await pressButton(page, 'Back');
+    await selectTab(page, 'Users');
+    await pressButton(page, /Leila Haddad/);
+    await checkConfirmation(/^Sign out all/, 'sign-out-all-confirmation');
+    await checkConfirmation(/^Deactivate/, 'deactivate-user-confirmation');
+  });
 });
 
 test.describe('empty database', () => {

@@ -85,7 +85,7 @@ export async function holdRequests(
     release = resolve;
   });
   await page.route(
-    url => url.pathname.startsWith(`/api${apiPath}`),
+    url => (url.pathname + url.search).startsWith(`/api${apiPath}`),
     async route => {
       await released;
       await route.fulfill({
