@@ -8,6 +8,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { v4 as generateUuid } from 'uuid';
+import { TaskSequence } from '../../sync/storage/TaskSequence';
 import type { FileCache } from '../types';
 import {
   convertPathToUri,
@@ -43,21 +44,19 @@ function downloadToFile(
   });
 }
 
-async function replaceFile(
+/** Two replacements of one file would remove each other's result if they interleaved. */
+const replacements = new TaskSequence();
+
+function replaceFile(
   sourcePath: string,
   destinationPath: string,
 ): Promise<void> {
-  await mkdir(getParentDirectory(destinationPath));
-  // iOS does not move onto an existing file.
-  await removeIfPresent(destinationPath);
-  try {
+  return replacements.run(async () => {
+    await mkdir(getParentDirectory(destinationPath));
+    // iOS does not move onto an existing file.
+    await removeIfPresent(destinationPath);
     await moveFile(sourcePath, destinationPath);
-  } catch (error) {
-    // A concurrent download of the same file may have finished since the removal.
-    if (!(await exists(destinationPath))) {
-      throw error;
-    }
-  }
+  });
 }
 
 export const fileCache: FileCache = {
