@@ -23,9 +23,15 @@ def create_search_index(name: str, column: SQLColumnExpression[str]) -> Index:
     )
 
 
-def build_search_condition(column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
-    """Match the words of `query` literally and in order; a short `query` must be a prefix."""
+def build_search_condition(
+    column: SQLColumnExpression[str], query: str, *, ignores_accents: bool = False
+) -> ColumnElement[bool]:
+    """Match the words of `query` literally and in order; a short `query` must be a prefix.
+
+    With `ignores_accents`, `column` must hold the result of the SQL function `remove_accents`.
+    """
     leading_wildcard = "%" if len(query) >= MIN_SUBSTRING_LENGTH else ""
     words = WORD_SEPARATORS.split(query.translate(LIKE_ESCAPES))
     pattern = f"{leading_wildcard}{'%'.join(words)}%"
-    return func.lower(column).like(func.lower(pattern))
+    compared_pattern = func.remove_accents(pattern) if ignores_accents else pattern
+    return func.lower(column).like(func.lower(compared_pattern))

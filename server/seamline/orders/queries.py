@@ -33,7 +33,7 @@ STATUS_BY_COUNT_NAME = {
 def build_order_search_condition(query: str) -> ColumnElement[bool]:
     return or_(
         build_search_condition(Order.order_number, query),
-        build_search_condition(Order.customer_ref, query),
+        build_search_condition(Order.unaccented_customer_ref, query, ignores_accents=True),
     )
 
 

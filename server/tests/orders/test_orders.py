@@ -87,6 +87,16 @@ def test_query_matches_number_and_customer(factory, manager_client, query):
     assert list_order_numbers(manager_client, query=query) == ["A-1"]
 
 
+@pytest.mark.parametrize(
+    ("customer_ref", "query"),
+    [("José Muñoz", "munoz"), ("Jose Munoz", "MUÑOZ"), ("Łukasz Wójcik", "lukasz wojcik")],
+)
+def test_customer_search_ignores_accents(factory, manager_client, customer_ref, query):
+    factory.create_order(order_number="A-1", customer_ref=customer_ref)
+
+    assert list_order_numbers(manager_client, query=query) == ["A-1"]
+
+
 def test_pages_hold_each_order_once_newest_first(factory, manager_client):
     now = get_current_time()
     for age in range(52):

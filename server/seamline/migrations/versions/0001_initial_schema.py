@@ -12,6 +12,17 @@ TIMESTAMP = postgresql.TIMESTAMP(timezone=True, precision=3)
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    # `translate` covers the letters that do not decompose.
+    op.execute(
+        r"""
+        CREATE FUNCTION remove_accents(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+        RETURN translate(
+            normalize(regexp_replace(normalize($1, NFD), '[\u0300-\u036f]', '', 'g'), NFC),
+            'łŁøØđĐ',
+            'lLoOdD'
+        )
+        """
+    )
     op.execute("CREATE SEQUENCE product_row_versions")
     op.create_table(
         "departments",
@@ -38,6 +49,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_number", sa.Text(), nullable=False),
         sa.Column("customer_ref", sa.Text(), nullable=False),
+        sa.Column(
+            "unaccented_customer_ref",
+            sa.Text(),
+            sa.Computed("remove_accents(customer_ref)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("created_at", TIMESTAMP, nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -47,7 +64,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_orders_customer_ref_search",
         "orders",
-        [sa.literal_column("lower(customer_ref)").label("text")],
+        [sa.literal_column("lower(unaccented_customer_ref)").label("text")],
         postgresql_using="gin",
         postgresql_ops={"text": "gin_trgm_ops"},
     )
