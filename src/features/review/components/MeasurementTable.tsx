@@ -27,12 +27,12 @@ export default function MeasurementTable({ rows }: Props) {
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_INLINE_TOLERANCE;
   const nameColumn: TableColumn<ComparedMeasurement> = {
     title: t('name'),
-    flex: 1.2,
+    flex: isNarrow ? 1.15 : 1.2,
     renderCell: row => row.name,
   };
   const targetColumn: TableColumn<ComparedMeasurement> = {
     title: t('target'),
-    flex: isNarrow ? 1.15 : 1.3,
+    flex: isNarrow ? 1.2 : 1.3,
     isNumeric: true,
     renderCell: ({ target }) =>
       target && (
