@@ -5,21 +5,10 @@ import {
   getButton,
   getVisibleText,
   openMenuItem,
-  scanProduct,
+  openProduct,
+  signInAndSync,
   test,
 } from './support';
-
-async function signInAndSync(phone, user) {
-  await phone.signIn(user);
-  await expect(phone.page.getByText(/Last synced/)).toBeVisible();
-}
-
-async function openProduct(phone, productId) {
-  await scanProduct(phone, productId);
-  await expect(
-    phone.page.getByRole('heading', { name: productId }),
-  ).toBeVisible();
-}
 
 async function chooseAssignee(page, action, employee) {
   await getButton(page, action).click();

@@ -13,7 +13,7 @@ export interface Bundle {
   sourcePaths: string[];
 }
 
-/** Returns one message for each thing in `bundle` that a release must not contain. */
+/** Returns one message for each module or string in `bundle` that a release must not contain. */
 export function findBundleViolations(
   bundle: Bundle,
   projectRoot: string,

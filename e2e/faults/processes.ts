@@ -5,14 +5,14 @@ import type { ManagedProcess } from '../../dev/stack/ManagedProcess';
 
 export const runFile = promisify(execFile);
 
-export function getPid({ pid }: ManagedProcess): number {
+function getPid({ pid }: ManagedProcess): number {
   if (pid === undefined) {
     throw new Error('The process is not running');
   }
   return pid;
 }
 
-export function listChildPids(parent: ManagedProcess): number[] {
+function listChildPids(parent: ManagedProcess): number[] {
   const pid = getPid(parent);
   return readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8')
     .split(' ')

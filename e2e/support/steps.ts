@@ -1,6 +1,14 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getButton } from './locators';
+import { getButton, getHeading, getVisibleText } from './locators';
 import type { Phone } from './Phone';
+
+export async function signInAndSync(
+  phone: Phone,
+  login: { email: string },
+): Promise<void> {
+  await phone.signIn(login);
+  await expect(getVisibleText(phone.page, 'Last synced')).toBeVisible();
+}
 
 /** Starts on the Dashboard. */
 export async function openMenuItem(page: Page, name: string): Promise<void> {
@@ -14,6 +22,15 @@ export async function scanProduct(
 ): Promise<void> {
   await getButton(phone.page, 'Scan').click();
   await phone.scanCode(productId);
+}
+
+/** Opens Product Detail from the Dashboard. Back returns to the Scan screen. */
+export async function openProduct(
+  phone: Phone,
+  productId: string,
+): Promise<void> {
+  await scanProduct(phone, productId);
+  await expect(getHeading(phone.page, productId)).toBeVisible();
 }
 
 /** Chooses an option in the open `sheet` and waits for the sheet to close. */

@@ -1,13 +1,5 @@
 import type { Page } from '@playwright/test';
-import {
-  expect,
-  getButton,
-  getHeading,
-  getTextbox,
-  getVisibleText,
-  scanProduct,
-  type Phone,
-} from '../../support';
+import { expect, getButton, getTextbox, getVisibleText } from '../../support';
 
 type Name = string | RegExp;
 
@@ -47,23 +39,6 @@ export async function openSheet(page: Page, buttonName: Name): Promise<void> {
 export async function closeSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-export async function signInAndSync(
-  phone: Phone,
-  login: { email: string },
-): Promise<void> {
-  await phone.signIn(login);
-  await waitForText(phone.page, 'Last synced');
-}
-
-/** Opens Product Detail from the Dashboard. Back returns to the Scan screen. */
-export async function openProduct(
-  phone: Phone,
-  productId: string,
-): Promise<void> {
-  await scanProduct(phone, productId);
-  await expect(getHeading(phone.page, productId)).toBeVisible();
 }
 
 /** Leaves Product Detail and the Scan screen that `openProduct` opened. */

@@ -4,7 +4,7 @@ export const SETUP_STEPS = ['department', 'employee', 'product'] as const;
 
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
-/** Returns the first thing that an empty workshop lacks; null once it has products. */
+/** Returns the first setup step that an empty workshop has not completed; null once it has products. */
 export function getSetupStep(
   rows: readonly ProductRow[],
   staff: Staff,
